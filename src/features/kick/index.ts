@@ -3,3 +3,8 @@ export { KICK_NAMES, METRIC_NAMES, SHORT_KICK_NAMES } from './domain/kickNames';
 export { gradeKick } from './domain/scoring/gradeKick';
 export { IDEAL_HIP_TURN_DEG, TARGETS, WEIGHT_PCT } from './domain/scoring/targets';
 export { weakestMetric } from './domain/scoring/weakestMetric';
+export { analyzeFrames } from './domain/analyzeFrames';
+export { bodyHeight } from './domain/body/bodyHeight';
+export { coachingFor } from './domain/coaching/coachingFor';
+export { createKickAnalyzer } from './domain/createKickAnalyzer';
+export { discardMessage } from './domain/discardMessage';
