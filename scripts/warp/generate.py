@@ -1,0 +1,59 @@
+"""Writes the two warp graphs beside this file. Needs TensorFlow 2.17: `python scripts/warp/generate.py`.
+
+A warp graph has no weights. It cuts a rotated square out of a picture, bilinearly, in native code.
+`src/features/pose/domain/warp/warpInputs.ts` fills its inputs:
+
+  pixels    uint8 [640 * 640, 4]  rows of pixels, `stride` apart
+  geometry  float32 [9]           x per column, x per row, x of the first sample; the same for y;
+                                  then the picture's width, height and stride
+  colours   float32 [3, 4]        red, green and blue, each as a mix of a pixel's four bytes, from 0 to 1
+"""
+
+from pathlib import Path
+
+import numpy as np
+import tensorflow as tf
+
+CAPACITY_PX = 640 * 640
+GRAPHS = {"detectorWarp": (224, -1.0), "landmarksWarp": (256, 0.0)}  # side in pixels, value of black
+
+
+def build(side, black):
+    samples = side * side
+    steps = np.arange(side, dtype=np.float32)
+
+    def axis(geometry, first, length):
+        """For every sample along one axis: the pixel before it, and the weights of that pixel and the next."""
+        per_column, per_row, start = (geometry[i : i + 1] for i in range(first, first + 3))
+        at = tf.reshape(steps[None, :] * per_column + (steps[:, None] * per_row + start), [samples])
+        before = tf.floor(tf.minimum(tf.nn.relu(at), length - 2))
+        # A tent around each pixel: both weights fall to zero outside the picture, which is therefore black.
+        offset = at - before
+        return before, tf.nn.relu(1 - tf.abs(offset)), tf.nn.relu(1 - tf.abs(offset - 1))
+
+    @tf.function(
+        input_signature=[
+            tf.TensorSpec([CAPACITY_PX, 4], tf.uint8),
+            tf.TensorSpec([9], tf.float32),
+            tf.TensorSpec([3, 4], tf.float32),
+        ]
+    )
+    def warp(a_pixels, b_geometry, c_colours):  # Some runtimes order the inputs by name.
+        column, left, right = axis(b_geometry, 0, b_geometry[6:7])
+        row, upper, lower = axis(b_geometry, 3, b_geometry[7:8])
+        stride = b_geometry[8:9]
+        above = row * stride + column
+        below = above + stride
+
+        def tap(index, weight):
+            return tf.cast(tf.gather(a_pixels, tf.cast(index, tf.int32)), tf.float32) * tf.reshape(weight, [samples, 1])
+
+        mixed = tap(above, left * upper) + tap(above + 1, right * upper) + tap(below, left * lower) + tap(below + 1, right * lower)
+        crop = tf.matmul(mixed, c_colours * (1 - black), transpose_b=True)
+        return crop + black if black else crop
+
+    return tf.lite.TFLiteConverter.from_concrete_functions([warp.get_concrete_function()], warp).convert()
+
+
+for name, shape in GRAPHS.items():
+    Path(__file__).with_name(f"{name}.tflite").write_bytes(build(*shape))

@@ -1,0 +1,4 @@
+export function sigmoid(logit: number): number {
+  'worklet';
+  return 1 / (1 + Math.exp(-logit));
+}

@@ -1,0 +1,34 @@
+import type * as LiteRt from '@litertjs/core';
+
+import { MODEL_NAMES, type ModelName } from '../domain/tracker/tracker.types';
+
+export type RunModel = (name: ModelName, inputs: ArrayBuffer[]) => Promise<ArrayBuffer[]>;
+
+/** Passed in, already loaded, so that a phone's bundle holds none of LiteRT.js. */
+type Runtime = Pick<typeof LiteRt, 'loadAndCompile' | 'Tensor'>;
+
+/** Compiles the tracker's models for the CPU. `locate` gives a model's URL or its bytes. */
+export async function loadLiteRtModels(
+  { loadAndCompile, Tensor }: Runtime,
+  locate: (name: ModelName) => string | Uint8Array,
+): Promise<RunModel> {
+  const models = await Promise.all(
+    MODEL_NAMES.map((name) => loadAndCompile(locate(name), { accelerator: 'wasm' })),
+  );
+
+  return async (name, buffers) => {
+    const model = models[MODEL_NAMES.indexOf(name)];
+    const tensors = model.getInputDetails().map(({ dtype, shape }, i) => {
+      return new Tensor(dtype === 'uint8' ? new Uint8Array(buffers[i]) : new Float32Array(buffers[i]), [
+        ...shape,
+      ]);
+    });
+    try {
+      const outputs = await model.run(tensors);
+      tensors.push(...outputs);
+      return outputs.map((output) => output.toTypedArray().buffer as ArrayBuffer);
+    } finally {
+      for (const tensor of tensors) tensor.delete();
+    }
+  };
+}
