@@ -1,0 +1,6 @@
+/** As a video player shows it: "1:05.3". */
+export function formatTime(tMs: number): string {
+  const tenths = Math.round(Math.abs(tMs) / 100);
+  const seconds = ((tenths % 600) / 10).toFixed(1).padStart(4, '0');
+  return `${tMs < 0 ? '-' : ''}${Math.floor(tenths / 600)}:${seconds}`;
+}

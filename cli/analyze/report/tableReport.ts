@@ -1,0 +1,60 @@
+import { discardMessage, KICK_NAMES, METRIC_NAMES, METRICS, type ScoredKick } from '@/features/kick';
+import { mean } from '@/shared/utils/numbers';
+
+import type { Input, Report } from '../analyze.types';
+import { createProgress } from './createProgress';
+import { formatTime } from './formatTime';
+import { oneLine } from './oneLine';
+
+const TIME_WIDTH = 7;
+const NUMBER_HEADINGS = ['Score', ...METRICS.map((metric) => METRIC_NAMES[metric])];
+
+function row(time: string, leg: string, numbers: (number | string)[], cue: string): string {
+  const cells = numbers.map((value, i) => String(value).padStart(NUMBER_HEADINGS[i].length));
+  return [time.padStart(TIME_WIDTH), leg.padEnd(5), ...cells, cue].join('  ');
+}
+
+function kickRow({ frames, peakFrame, side, score, subscores, cue }: ScoredKick): string {
+  return row(
+    formatTime(frames[peakFrame].tMs),
+    side,
+    [score, ...METRICS.map((metric) => subscores[metric])],
+    cue,
+  );
+}
+
+function summary(scores: number[], sawSomeone: boolean): string {
+  if (scores.length === 0)
+    return sawSomeone ? 'No kicks scored.' : 'No kicks scored: nobody is in the picture.';
+  if (scores.length === 1) return '1 kick.';
+  return `${scores.length} kicks, average ${Math.round(mean(scores))}, best ${Math.max(...scores)}.`;
+}
+
+/** A table for people. A file that fails before its first row prints nothing here. */
+export function tableReport({ name, kickType }: Input): Report {
+  const progress = createProgress(oneLine(name));
+  const scores: number[] = [];
+  let started = false;
+  const print = (line: string) => {
+    progress.clear();
+    if (!started)
+      process.stdout.write(`${oneLine(name)}, scored as a ${KICK_NAMES[kickType].toLowerCase()}\n`);
+    started = true;
+    process.stdout.write(`${line}\n`);
+  };
+  return {
+    progress: progress.show,
+    add(event) {
+      if (event.type === 'kick') {
+        if (scores.push(event.kick.score) === 1) print(row('Time', 'Leg', NUMBER_HEADINGS, 'Cue'));
+        return print(kickRow(event.kick));
+      }
+      const message = discardMessage(event.discard);
+      if (message) print(`${formatTime(event.discard.tMs).padStart(TIME_WIDTH)}  Not scored: ${message}`);
+    },
+    end({ sawSomeone, error }) {
+      if (error === undefined) print(`${summary(scores, sawSomeone)}\n`);
+      else progress.clear();
+    },
+  };
+}

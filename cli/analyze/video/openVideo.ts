@@ -1,0 +1,24 @@
+import { createTracker, trackPicture, WARP_CAPACITY_PX, type PoseFrame } from '@/features/pose';
+
+import type { Clip } from '../analyze.types';
+import { decodeVideo } from './decodeVideo';
+import { loadModels } from './loadModels';
+import { probeVideo } from './probeVideo';
+
+async function* trackVideo(file: string, width: number, height: number): AsyncIterable<PoseFrame> {
+  const run = await loadModels();
+  const tracker = createTracker();
+  for await (const { picture, tMs } of decodeVideo(file, width, height)) {
+    yield await trackPicture(tracker, picture, tMs, run);
+  }
+}
+
+/** A large video is scaled to what the warp graph holds, which is about what a phone's camera delivers. */
+export async function openVideo(file: string): Promise<Clip> {
+  const facts = await probeVideo(file);
+  const scale = Math.min(1, Math.sqrt(WARP_CAPACITY_PX / (facts.width * facts.height)));
+  const [width, height] = [facts.width, facts.height].map((length) =>
+    Math.max(2, Math.floor(length * scale)),
+  );
+  return { width, height, durationMs: facts.durationMs, frames: trackVideo(file, width, height) };
+}
