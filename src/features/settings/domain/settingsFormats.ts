@@ -1,0 +1,41 @@
+import * as v from 'valibot';
+
+import type { RecordFormat } from '@/infrastructure/storage/recordFormat';
+
+export const STYLES = ['karate', 'taekwondo', 'kickboxing', 'muay_thai', 'mma'] as const;
+export type Style = (typeof STYLES)[number];
+
+const side = v.picklist(['left', 'right']);
+
+const ProfileSchema = v.object({
+  id: v.string(),
+  /** Null until the user gives one, so that students never share under a common default. */
+  displayName: v.nullable(v.string()),
+  style: v.nullable(v.picklist(STYLES)),
+  coachMode: v.boolean(),
+  tutorialDone: v.boolean(),
+  createdAt: v.number(),
+});
+export type Profile = v.InferOutput<typeof ProfileSchema>;
+
+const PreferencesSchema = v.object({
+  /** The foot in front. */
+  leadSide: side,
+  /** The side of the body that faces the camera. */
+  cameraSide: side,
+  cameraFacing: v.picklist(['front', 'back']),
+  speakCues: v.boolean(),
+});
+export type Preferences = v.InferOutput<typeof PreferencesSchema>;
+
+export const PROFILE_FORMAT: RecordFormat<Profile> = {
+  name: 'profile',
+  label: 'your profile',
+  schema: ProfileSchema,
+};
+
+export const PREFERENCES_FORMAT: RecordFormat<Preferences> = {
+  name: 'preferences',
+  label: 'your session settings',
+  schema: PreferencesSchema,
+};

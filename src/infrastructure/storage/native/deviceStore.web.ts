@@ -1,0 +1,29 @@
+import { clear, createStore, delMany, getMany, promisifyRequest, set } from 'idb-keyval';
+
+import type { TextStore } from '../storage.types';
+
+const NAME = 'kick-feedback';
+const records = createStore(NAME, 'records');
+const otherTabs = new BroadcastChannel(NAME);
+let persistence: Promise<boolean> | undefined;
+
+export const deviceStore: TextStore = {
+  get: async (keys) => (await getMany<string | undefined>([...keys], records)).map((value) => value ?? null),
+  set(key, value) {
+    // Without this a browser may evict the history when the disk runs low.
+    persistence ??= navigator.storage.persist();
+    return set(key, value, records);
+  },
+  remove: (keys) => delMany([...keys], records),
+  keys: (prefix) =>
+    records('readonly', (table) =>
+      promisifyRequest(
+        table.getAllKeys(IDBKeyRange.bound(prefix, `${prefix}\uffff`)) as IDBRequest<string[]>,
+      ),
+    ),
+  clear: () => clear(records),
+  exclusive: async (task) => navigator.locks.request(NAME, task),
+  announce: (keys) => otherTabs.postMessage(keys),
+  onAnnounced: (listener) =>
+    otherTabs.addEventListener('message', (event: MessageEvent<string[]>) => listener(event.data)),
+};

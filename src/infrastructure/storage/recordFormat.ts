@@ -1,0 +1,48 @@
+import * as v from 'valibot';
+
+import type { UnreadableCause } from './storage.types';
+
+export const APP_PREFIX = 'kick-feedback/';
+export const LAYOUT_PREFIX = `${APP_PREFIX}v1/`;
+
+/** One kind of record. */
+export interface RecordFormat<T> {
+  /** The key's folder. */
+  name: string;
+  /** Completes "Could not read …". */
+  label: string;
+  schema: v.GenericSchema<unknown, T>;
+  /** Entry 0 turns version 1's data into version 2's, and so on. The current version is one past the last. */
+  migrations?: readonly ((data: unknown) => unknown)[];
+}
+
+export type Decoded<T> = { value: T | undefined; cause?: undefined } | { cause: UnreadableCause };
+
+const Envelope = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ version: v.pipe(v.number(), v.integer(), v.minValue(1)), data: v.optional(v.unknown()) }),
+);
+
+export function keyOf(format: RecordFormat<unknown>, id: string): string {
+  return `${LAYOUT_PREFIX}${format.name}/${id}`;
+}
+
+export function encodeRecord<T>({ migrations = [] }: RecordFormat<T>, data: T): string {
+  return JSON.stringify({ version: migrations.length + 1, data });
+}
+
+export function decodeRecord<T>(
+  { schema, migrations = [] }: RecordFormat<T>,
+  text: string | null,
+): Decoded<T> {
+  if (text === null) return { value: undefined };
+  try {
+    const { version, data } = v.parse(Envelope, text);
+    if (version > migrations.length + 1) return { cause: 'newer' };
+    const migrated = migrations.slice(version - 1).reduce((older, migrate) => migrate(older), data);
+    return { value: v.parse(schema, migrated) };
+  } catch {
+    return { cause: 'damaged' };
+  }
+}
