@@ -1,0 +1,11 @@
+export { averagesOf, type Averages } from './domain/averagesOf';
+export { bestOfSession, bestsOf, betterKick } from './domain/bestsOf';
+export { commonestFault } from './domain/commonestFault';
+export { findKick } from './domain/findKick';
+export type { Bests, Kick, Session, SessionPlan } from './domain/journal.types';
+export { latestKicks } from './domain/latestKicks';
+export { unpackPose } from './domain/packPoints';
+export { weekOf, type Week } from './domain/weekOf';
+export { useSessions } from './hooks/useSessions';
+export type { OpenSession } from './services/createJournal';
+export { journal } from './store/journal.store';
