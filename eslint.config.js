@@ -20,6 +20,7 @@ const FEATURE_IMPORTS = {
   tutorial: ['pose', 'kick', 'settings'],
 };
 const PURE_FEATURES = ['pose', 'kick'];
+const EXTENSIONS = ['.ts', '.tsx', '.native.ts', '.native.tsx', '.d.ts', '.js', '.json'];
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**'];
 
 const THROUGH_INDEX = { regex: '^@/features/[^/]+/', message: "A feature's index.ts is the only way in." };
@@ -45,6 +46,7 @@ const restrict = (files, ...patterns) => ({
 module.exports = defineConfig([
   { ignores: ['dist', 'public', '.expo', 'android', 'ios', 'test-results', 'expo-env.d.ts'] },
   expo,
+  { settings: { 'import/resolver': { typescript: { extensions: EXTENSIONS } } } },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx}'],

@@ -1,0 +1,21 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+
+import sirv from 'sirv';
+
+/** These let the pose model run on several threads. Without them it runs on one. */
+const ISOLATION_HEADERS = new Map([
+  ['Cross-Origin-Opener-Policy', 'same-origin'],
+  ['Cross-Origin-Embedder-Policy', 'require-corp'],
+]);
+
+/** Serves the web build in `folder` to this machine only. Port 0 takes any free port. */
+export async function serve(folder: string, port: number, { isolated = true } = {}): Promise<Server> {
+  const files = sirv(folder, { single: true, etag: true, dev: true });
+  const server = createServer((request, response) => {
+    if (isolated) response.setHeaders(ISOLATION_HEADERS);
+    files(request, response);
+  });
+  await once(server.listen(port, '127.0.0.1'), 'listening');
+  return server;
+}

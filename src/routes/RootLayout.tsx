@@ -1,0 +1,24 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { PALETTES, usePalette } from '@/theme';
+
+import { RootStack } from './navigation/RootStack';
+import { StartupGate } from './startup/StartupGate';
+
+export function RootLayout() {
+  const palette = usePalette();
+  const base = palette === PALETTES.dark ? DarkTheme : DefaultTheme;
+  const colors = { ...base.colors, primary: palette.brand, background: palette.background };
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider value={{ ...base, colors }}>
+        <StatusBar style="auto" />
+        <StartupGate>
+          <RootStack />
+        </StartupGate>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,10 @@
+/** "1 kick", "1,200 kicks". */
+export function counted(count: number, noun: string): string {
+  return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** A whole-number change with its sign: "+4", "−2", "±0". */
+export function signed(change: number): string {
+  const whole = Math.round(change);
+  return `${whole > 0 ? '+' : whole < 0 ? '−' : '±'}${Math.abs(whole)}`;
+}
