@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/routes/navigation/NotFoundScreen';
+export { TutorialScreen as default } from '@/features/tutorial';

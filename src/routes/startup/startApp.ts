@@ -3,6 +3,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { loadAsync } from 'expo-font';
 
+import { loadDrills } from '@/features/drills';
 import { journal } from '@/features/journal';
 import { loadSettings } from '@/features/settings';
 import { vault } from '@/infrastructure/storage/vault';
@@ -23,6 +24,7 @@ export async function startApp(): Promise<void> {
     // The system's font is better than no app.
     loadAsync(FONT_FILES).catch(() => undefined),
     loadSettings(),
+    loadDrills(),
     journal.load(),
   ]);
   setTimeout(

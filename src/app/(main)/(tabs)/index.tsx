@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/routes/navigation/NotFoundScreen';
+export { HomeScreen as default } from '@/features/home';

@@ -1,0 +1,20 @@
+import * as v from 'valibot';
+
+import { KICK_TYPES } from '@/features/kick';
+import type { RecordFormat } from '@/infrastructure/storage/recordFormat';
+
+import type { Drill } from './drill.types';
+
+export const DRILL_FORMAT: RecordFormat<Drill> = {
+  name: 'drill',
+  label: 'a drill',
+  schema: v.object({
+    id: v.string(),
+    source: v.picklist(['own', 'imported']),
+    addedAt: v.number(),
+    name: v.string(),
+    kickType: v.picklist(KICK_TYPES),
+    targetCount: v.number(),
+    minScore: v.number(),
+  }),
+};

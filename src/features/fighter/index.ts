@@ -1,0 +1,2 @@
+export { TierBadge } from './components/TierBadge';
+export { standingOf } from './domain/standingOf';

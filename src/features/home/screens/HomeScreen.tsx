@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+
+import { DrillList } from '@/features/drills';
+import { standingOf, TierBadge } from '@/features/fighter';
+import { bestsOf, useSessions } from '@/features/journal';
+import { KICK_TYPES } from '@/features/kick';
+import { Screen } from '@/shared/ui/Screen';
+import { ScreenHeader } from '@/shared/ui/ScreenHeader';
+import { Section } from '@/shared/ui/Section';
+import { StorageNotice } from '@/shared/ui/StorageNotice';
+import { SPACE } from '@/theme';
+
+import { KickCard } from '../components/KickCard';
+
+export function HomeScreen() {
+  const sessions = useSessions();
+  const bests = bestsOf(sessions);
+  return (
+    <Screen>
+      <View style={styles.top}>
+        <ScreenHeader
+          eyebrow="Kick Feedback"
+          title="Pick a kick"
+          subtitle="Every kick gets a score and one thing to fix."
+        />
+        <TierBadge tier={standingOf(sessions).tier} />
+      </View>
+      <StorageNotice />
+      <Section>
+        {KICK_TYPES.map((kickType) => (
+          <KickCard key={kickType} kickType={kickType} best={bests[kickType]} />
+        ))}
+      </Section>
+      <DrillList />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ top: { gap: SPACE.sm } });

@@ -1,0 +1,28 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { IconButton } from './IconButton';
+
+interface RemoveButtonProps {
+  name: string;
+  /** What removing it means. */
+  consequence: string;
+  onRemove(): void;
+}
+
+/** Removes a row's item, after asking. */
+export function RemoveButton({ name, consequence, onRemove }: RemoveButtonProps) {
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <IconButton icon={Trash} color="secondary" label={`Remove ${name}`} onPress={() => setAsking(true)} />
+      {asking && (
+        <Dialog title={`Remove “${name}”?`} message={consequence} onClose={() => setAsking(false)}>
+          <Button kind="danger" label="Remove" onPress={onRemove} />
+        </Dialog>
+      )}
+    </>
+  );
+}
