@@ -8,3 +8,7 @@ export { bodyHeight } from './domain/body/bodyHeight';
 export { coachingFor } from './domain/coaching/coachingFor';
 export { createKickAnalyzer } from './domain/createKickAnalyzer';
 export { discardMessage } from './domain/discardMessage';
+export { drawKick } from './kicker/drawKick';
+export { drawStance } from './kicker/drawStance';
+export type { KickerOptions } from './kicker/kicker.types';
+export { SAMPLE_KICKS } from './kicker/sampleKicks';

@@ -1,0 +1,61 @@
+import { JOINTS } from '@/features/pose';
+
+import { analyzeFrames } from '../domain/analyzeFrames';
+import { distance } from '../domain/body/vector';
+import { KICK_TYPES } from '../domain/kick.types';
+import { weakestMetric } from '../domain/scoring/weakestMetric';
+import { drawKick } from './drawKick';
+import { drawStance } from './drawStance';
+import { keyPostures } from './keyPostures';
+import { placeBody } from './placeBody';
+import { postureAt } from './postureAt';
+import { SAMPLE_KICKS } from './sampleKicks';
+
+const SIDES = ['left', 'right'] as const;
+const WAYS = KICK_TYPES.flatMap((kickType) =>
+  SIDES.flatMap((side) => SIDES.map((direction) => ({ kickType, side, direction }))),
+);
+
+function kicksOf(options: Parameters<typeof drawKick>[0]) {
+  const { frames, width, height } = drawKick(options);
+  return analyzeFrames(frames, width / height, options.kickType).kicks;
+}
+
+test.each(WAYS)('a $kickType with the $side leg to the $direction stays in view and scores', (way) => {
+  const points = drawKick(way).frames.flatMap((frame) => frame.points);
+  expect(points.filter(({ x, y }) => !(x > 0 && x < 1 && y > 0 && y < 1))).toEqual([]);
+  const kicks = kicksOf(way);
+  expect(kicks.map(({ side }) => side)).toEqual([way.side]);
+  expect(kicks[0].score).toBeGreaterThanOrEqual(80);
+});
+
+test('each sample shows the fault that it was drawn with', () => {
+  expect(SAMPLE_KICKS.map((sample) => weakestMetric(kicksOf(sample)[0].subscores))).toEqual([
+    ...['chamber', 'support', null],
+    ...['extension', 'hipTurn', null],
+    ...['hipTurn', 'snap', null],
+  ]);
+});
+
+test('limbs keep their length and stay above the floor', () => {
+  const bodies = SAMPLE_KICKS.flatMap((sample) =>
+    Array.from({ length: 60 }, (_, i) => placeBody(postureAt(keyPostures(sample), 25 * i - 500), 'right')),
+  );
+  for (const { shoulder, elbow, wrist, hip, knee, ankle, toe } of Object.values(JOINTS)) {
+    for (const [a, b] of [
+      [shoulder, elbow],
+      [elbow, wrist],
+      [hip, knee],
+      [knee, ankle],
+      [ankle, toe],
+    ]) {
+      const lengths = bodies.map((body) => distance(body[a], body[b]));
+      expect(Math.max(...lengths)).toBeCloseTo(Math.min(...lengths), 6);
+    }
+  }
+  expect(Math.min(...bodies.flat().map(({ y }) => y))).toBeGreaterThan(-0.015);
+});
+
+test('a kick starts from the drawn stance', () => {
+  expect(drawKick({ kickType: 'side' }).frames[0].points).toEqual(drawStance({ kickType: 'side' }));
+});
