@@ -3,6 +3,7 @@ export {
   loadSettings,
   updatePreferences,
   updateProfile,
+  useIsFirstLaunch,
   usePreferences,
   useProfile,
 } from './store/settings.store';

@@ -1,12 +1,12 @@
 import { Stack } from 'expo-router';
 
-import { useProfile } from '@/features/settings';
+import { useIsFirstLaunch } from '@/features/settings';
 
 export function RootStack() {
-  const { tutorialDone } = useProfile();
+  const isFirstLaunch = useIsFirstLaunch();
   return (
     <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={tutorialDone}>
+      <Stack.Protected guard={!isFirstLaunch}>
         <Stack.Screen name="(main)" />
       </Stack.Protected>
       <Stack.Screen name="tutorial" />

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useStore } from 'zustand';
 
 import { createShelf } from '@/infrastructure/storage/createShelf';
-import type { RecordFormat } from '@/infrastructure/storage/recordFormat';
+import { keyOf, type RecordFormat } from '@/infrastructure/storage/recordFormat';
 import { vault } from '@/infrastructure/storage/vault';
 
 import { PREFERENCES_FORMAT, PROFILE_FORMAT } from '../domain/settingsFormats';
@@ -43,3 +43,9 @@ export const useProfile = () => useStore(profile.store, profile.valueIn);
 export const updateProfile = profile.update;
 export const usePreferences = () => useStore(preferences.store, preferences.valueIn);
 export const updatePreferences = preferences.update;
+
+/** A profile that cannot be read is not a first launch. */
+export function useIsFirstLaunch(): boolean {
+  const unreadable = useStore(vault.health, (health) => keyOf(PROFILE_FORMAT, ID) in health.unreadable);
+  return !useProfile().tutorialDone && !unreadable;
+}
