@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+
+import { gradeKick } from '@/features/kick';
+import { createVault } from '@/infrastructure/storage/createVault';
+
+import { createJournal } from '../services/createJournal';
+
+export const PLAN = { kickType: 'front_snap', leadSide: 'left', drillId: null };
+
+let clock = Date.UTC(2027, 0, 4);
+
+/** Starts the app, or another tab of it, on `disk`. */
+export async function launch(disk) {
+  const vault = createVault(disk.connect(), randomUUID);
+  const journal = createJournal(vault, randomUUID, () => (clock += 1000));
+  await journal.load();
+  await journal.sweep();
+  const kicks = () => journal.sessions().flatMap((session) => session.kicks);
+  return {
+    vault,
+    journal,
+    kicks,
+    ids: () =>
+      kicks()
+        .map((kick) => kick.id)
+        .sort(),
+    health: vault.health.getState,
+    /** Records and ends a session, and waits for it to be stored. */
+    async train(scored, plan = {}) {
+      const session = journal.startSession({ ...PLAN, ...plan });
+      const recorded = scored.map(session.record);
+      session.end();
+      await disk.settled();
+      return recorded;
+    },
+  };
+}
+
+/** A kick with the shape of a scored one. Each percent of drift costs two points, from 100. */
+export function scoredKick({ driftPct = 0, frameCount = 4, kickType = 'front_snap' } = {}) {
+  const measures = { chamberDeg: 45, extensionDeg: 175, hipTurnDeg: 10, driftPct, snapMs: 150 };
+  const frames = Array.from({ length: frameCount }, (_, n) => ({
+    tMs: 5000 + 33 * n,
+    points: Array.from({ length: 33 }, (_, i) => ({ x: i / 40, y: n / 100, z: -0.1, v: 0.9 })),
+  }));
+  return {
+    ...gradeKick(measures, kickType),
+    side: 'right',
+    measures,
+    fullRecoil: true,
+    chamberFrame: 0,
+    peakFrame: 1,
+    recoilFrame: 2,
+    peakFootSpeed: 4.2,
+    chamberToPeakMs: 130,
+    durationMs: 640,
+    aspect: 0.75,
+    frames,
+    kneeDeg: frames.map((_, n) => 45 + n),
+    slide: { point: 27, fromFrame: 0, toFrame: 2 },
+  };
+}
+
+export const scoredKicks = (count, options) => Array.from({ length: count }, () => scoredKick(options));
+
+export const keysUnder = (disk, folder) =>
+  [...disk.values.keys()].filter((key) => key.includes(`/${folder}/`));
