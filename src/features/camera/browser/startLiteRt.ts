@@ -1,0 +1,18 @@
+import * as liteRt from '@litertjs/core';
+
+/** Starts LiteRT.js in a worker, on several threads where the page's headers and the browser allow it. */
+export async function startLiteRt(): Promise<typeof liteRt> {
+  // An isolated page starts its workers from blobs, against which no relative URL resolves.
+  const folder = `${location.origin}/litert/`;
+  const threads = crossOriginIsolated && (await liteRt.supportsFeature('relaxedSimd'));
+  Object.assign(self, {
+    Module: {
+      locateFile: (file: string) => folder + file,
+      mainScriptUrlOrBlob: `${folder}litert_wasm_threaded_internal.js`,
+      // It reports its progress on the error stream. Failures are thrown.
+      printErr: console.debug,
+    },
+  });
+  await liteRt.loadLiteRt(folder, { threads });
+  return liteRt;
+}
