@@ -1,3 +1,4 @@
+import { distance } from '../distance';
 import type { BodyAxis, Crop } from './tracker.types';
 
 /** The landmark model was trained on crops with this much room around the body. */
@@ -8,7 +9,7 @@ export function cropAround({ hips, top }: BodyAxis): Crop {
   return {
     x: hips.x,
     y: hips.y,
-    sizePx: 2 * MARGIN * Math.hypot(top.x - hips.x, top.y - hips.y),
+    sizePx: 2 * MARGIN * distance(hips, top),
     turnRad: Math.atan2(top.x - hips.x, hips.y - top.y),
   };
 }

@@ -57,12 +57,18 @@ function overlap(a: Candidate['face'], b: Candidate['face']): number {
   return shared / (a.width * a.height + b.width * b.height - shared);
 }
 
-/** The person whom the detector is surest of, or null. */
+/** The kicker is nearer than any onlooker, and so larger. The cube keeps a large, doubtful shape from winning. */
+function prominence({ score, axis }: Candidate): number {
+  'worklet';
+  return score ** 3 * Math.hypot(axis[2] - axis[0], axis[3] - axis[1]);
+}
+
+/** The most prominent person in the picture, or null. */
 export function readDetection(outputs: ArrayBuffer[], crop: Crop): BodyAxis | null {
   'worklet';
   const candidates = readCandidates(outputs);
   if (candidates.length === 0) return null;
-  const best = candidates.reduce((a, b) => (b.score > a.score ? b : a));
+  const best = candidates.reduce((a, b) => (prominence(b) > prominence(a) ? b : a));
   const same = candidates.filter(
     (other) => other === best || overlap(best.face, other.face) > SAME_FACE_OVERLAP,
   );

@@ -1,9 +1,12 @@
+import { distance } from '../distance';
+import { centreOfHeat } from '../heatmap/centreOfHeat';
+import { HEATMAP_LENGTH } from '../heatmap/heatmap';
+import { relocateLegs } from '../heatmap/relocateLegs';
 import { POINT_COUNT } from '../landmarks';
 import type { PosePoint } from '../pose.types';
+import { cropsPerMetre } from './cropsPerMetre';
 import { cropToPicture } from './cropToPicture';
 import { outputOfLength } from './outputOfLength';
-import { pixelsPerMetre } from './pixelsPerMetre';
-import { HEATMAP_LENGTH, refineOnHeatmap } from './refineOnHeatmap';
 import { sigmoid } from './sigmoid';
 import type { BodyAxis, Crop, Picture, Pixel } from './tracker.types';
 
@@ -14,6 +17,10 @@ const LANDMARK_COUNT = 39;
 /** x, y, z, visibility and presence. */
 const VALUES_PER_LANDMARK = 5;
 const MIN_PERSON_SCORE = 0.5;
+/** A lock that has shrunk to this is on noise, and would never grow back. */
+const MIN_AXIS_PX = 8;
+/** With this much heat around it, a landmark moves to the heat's centre, which is the more exact. */
+const MIN_REFINING_HEAT = 0.3;
 
 /** The body in the crop, or null when the model sees none. */
 export function readLandmarks(
@@ -27,19 +34,24 @@ export function readLandmarks(
   const world = outputOfLength(outputs, LANDMARK_COUNT * 3);
   const heatmap = outputOfLength(outputs, HEATMAP_LENGTH);
 
-  const pixels: Pixel[] = [];
-  for (let i = 0; i < POINT_COUNT + 2; i++) {
-    const at = i * VALUES_PER_LANDMARK;
-    const { x, y } = refineOnHeatmap(
-      heatmap,
-      i,
-      values[at] / LANDMARKS_SIDE_PX,
-      values[at + 1] / LANDMARKS_SIDE_PX,
-    );
-    pixels.push(cropToPicture(crop, x, y));
+  const guesses: Pixel[] = [];
+  for (let at = 0; guesses.length < POINT_COUNT + 2; at += VALUES_PER_LANDMARK) {
+    guesses.push({ x: values[at] / LANDMARKS_SIDE_PX, y: values[at + 1] / LANDMARKS_SIDE_PX });
   }
+  const refined = guesses.map((guess, landmark) => {
+    const spot = centreOfHeat(heatmap, landmark, guess);
+    return spot.heat >= MIN_REFINING_HEAT ? spot : { x: guess.x, y: guess.y, heat: spot.heat };
+  });
+  const toPicture = ({ x, y }: Pixel) => cropToPicture(crop, x, y);
+  const isInPicture = (place: Pixel) => {
+    const { x, y } = toPicture(place);
+    return x >= 0 && x <= width && y >= 0 && y <= height;
+  };
+  const pixels = relocateLegs(heatmap, refined, isInPicture).map(toPicture);
+  const axis = { hips: pixels[POINT_COUNT], top: pixels[POINT_COUNT + 1] };
+  if (!(distance(axis.hips, axis.top) >= MIN_AXIS_PX)) return null;
   // The model's own depth in the picture is three to four times too deep, so the world's is scaled to it.
-  const widthsPerMetre = pixelsPerMetre(pixels, world) / width;
+  const widthsPerMetre = (cropsPerMetre(refined, world) * crop.sizePx) / width;
   return {
     points: pixels.slice(0, POINT_COUNT).map(({ x, y }, i) => ({
       x: x / width,
@@ -47,6 +59,6 @@ export function readLandmarks(
       z: world[3 * i + 2] * widthsPerMetre,
       v: sigmoid(values[i * VALUES_PER_LANDMARK + 3]),
     })),
-    axis: { hips: pixels[POINT_COUNT], top: pixels[POINT_COUNT + 1] },
+    axis,
   };
 }

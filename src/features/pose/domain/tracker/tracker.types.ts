@@ -32,23 +32,11 @@ export interface BodyAxis {
   top: Pixel;
 }
 
-/** A pixel that is followed over time. */
-export interface SmoothedPixel extends Pixel {
-  raw: Pixel;
-  /** Body sizes a second. */
-  velocity: Pixel;
-}
-
-/** Where the followed person was last seen. */
-export interface Lock extends BodyAxis {
-  tMs: number;
-  hips: SmoothedPixel;
-  top: SmoothedPixel;
-}
-
 /** What a tracker keeps between pictures. It is plain data, which its steps change in place. */
 export interface Tracker {
-  lock: Lock | null;
+  /** Where the followed person was last seen. */
+  lock: BodyAxis | null;
+  searchedAtMs: number;
   /** The size of the pictures that the lock refers to. */
   width: number;
   height: number;
@@ -63,6 +51,8 @@ export interface ModelStep {
   picture: Picture;
   tMs: number;
   crop: Crop;
+  /** Whether the crop is around the lock, rather than part of a search. */
+  isFollowing: boolean;
 }
 
 export interface FinalStep {
