@@ -42,13 +42,21 @@ def build(side, black):
         column, left, right = axis(b_geometry, 0, b_geometry[6:7])
         row, upper, lower = axis(b_geometry, 3, b_geometry[7:8])
         stride = b_geometry[8:9]
+
+        # GATHER's cost is per item, so an item is a pixel with its right neighbour. The second copy of the
+        # picture is one pixel out of step with the first, and supplies the pairs that start at an odd pixel.
+        spacer = tf.zeros([1, 4], tf.uint8)
+        pairs = tf.reshape(tf.concat([a_pixels, spacer, a_pixels, spacer], 0), [CAPACITY_PX + 1, 8])
+
+        def pairs_at(pixel):
+            """As eight planes, since long rows multiply several times faster than short ones."""
+            half = tf.floor(pixel * 0.5)
+            pair = half + (pixel - 2 * half) * (CAPACITY_PX // 2 + 1)
+            return tf.transpose(tf.cast(tf.gather(pairs, tf.cast(pair, tf.int32)), tf.float32))
+
         above = row * stride + column
-        below = above + stride
-
-        def tap(index, weight):
-            return tf.cast(tf.gather(a_pixels, tf.cast(index, tf.int32)), tf.float32) * tf.reshape(weight, [samples, 1])
-
-        mixed = tap(above, left * upper) + tap(above + 1, right * upper) + tap(below, left * lower) + tap(below + 1, right * lower)
+        lefts, rights = tf.split(pairs_at(above) * upper + pairs_at(above + stride) * lower, 2)
+        mixed = tf.transpose(lefts * left + rights * right)
         crop = tf.matmul(mixed, c_colours * (1 - black), transpose_b=True)
         return crop + black if black else crop
 
