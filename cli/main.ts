@@ -1,6 +1,7 @@
 import { version } from '../package.json';
 import { analyzeCommand } from './analyze/analyzeCommand';
 import { HELP } from './help';
+import { serveCommand } from './serveCommand';
 import { UsageError } from './UsageError';
 
 async function main(args: string[]): Promise<number> {
@@ -9,6 +10,7 @@ async function main(args: string[]): Promise<number> {
   if (flags.includes('--help') || flags.includes('-h')) console.log(HELP);
   else if (flags.includes('--version') || flags.includes('-v')) console.log(version);
   else if (command === 'analyze') return analyzeCommand(rest);
+  else if (command === undefined) await serveCommand();
   else throw new UsageError(`There is no command "${command}".`);
   return 0;
 }

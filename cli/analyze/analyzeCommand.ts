@@ -5,6 +5,7 @@ import { parseOptions } from './parseOptions';
 import { jsonReport } from './report/jsonReport';
 import { oneLine } from './report/oneLine';
 import { tableReport } from './report/tableReport';
+import { sampleInputs } from './sampleInputs';
 
 /** Returns the exit code: 1 when any file could not be analysed. */
 export async function analyzeCommand(args: string[]): Promise<number> {
@@ -16,7 +17,7 @@ export async function analyzeCommand(args: string[]): Promise<number> {
   }));
 
   let exitCode = 0;
-  for (const input of inputs) {
+  for (const input of inputs.length > 0 ? inputs : sampleInputs(kickType)) {
     const error = await analyzeInput(input, json ? jsonReport(input) : tableReport(input));
     if (error === undefined) continue;
     console.error(oneLine(`${input.name}: ${error}`));
