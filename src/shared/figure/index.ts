@@ -1,0 +1,10 @@
+export { BODY_PARTS, bodyColors } from './bodyColors';
+export { bodyPaths, legPath, silhouettePath } from './bodyPaths';
+export { BodyShape } from './BodyShape';
+export { capsule } from './capsule';
+export type { Body, BodyPart, Box, Placement, Point } from './figure.types';
+export { fitBodies, jointsOf } from './fitBodies';
+export { placeBody } from './placeBody';
+export { bearingRad, between, gap, placePoint, polar, xy } from './points';
+export { PoseFigure } from './PoseFigure';
+export { nearSideOf, toBody } from './toBody';
