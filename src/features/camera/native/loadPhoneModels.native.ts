@@ -1,21 +1,18 @@
 import { Asset } from 'expo-asset';
 import { loadTensorflowModel, type TfliteModel } from 'react-native-fast-tflite';
 
-import detector from '@/assets/models/detector.tflite';
-import detectorWarp from '@/assets/models/detectorWarp.tflite';
-import landmarks from '@/assets/models/landmarks.tflite';
-import landmarksWarp from '@/assets/models/landmarksWarp.tflite';
 import { MODEL_NAMES, type ModelName } from '@/features/pose';
+
+import { MODEL_ASSETS } from '../services/modelAssets';
 
 export type PhoneModels = Record<ModelName, Pick<TfliteModel, 'runSync'>>;
 
-const ASSETS: Record<ModelName, number> = { detector, detectorWarp, landmarks, landmarksWarp };
 /** No delegate means the CPU. The library's GPU delegates throw or crash on these graphs. */
 const DELEGATES: [] = [];
 
 async function load(name: ModelName) {
   // In an Android release build a bundled asset has no URL that the library can read, until it is copied out.
-  const { localUri, uri } = await Asset.fromModule(ASSETS[name]).downloadAsync();
+  const { localUri, uri } = await Asset.fromModule(MODEL_ASSETS[name]).downloadAsync();
   return [name, await loadTensorflowModel({ url: localUri ?? uri }, DELEGATES)] as const;
 }
 
