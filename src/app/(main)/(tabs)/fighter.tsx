@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/routes/navigation/NotFoundScreen';
+export { FighterScreen as default } from '@/features/fighter';

@@ -1,3 +1,5 @@
+import type { KickType } from '@/features/kick';
+
 /** Lowest first. */
 export const TIERS = ['novice', 'apprentice', 'skilled', 'advanced', 'pro'] as const;
 export type Tier = (typeof TIERS)[number];
@@ -14,4 +16,10 @@ export interface Standing {
   average: number | null;
   /** How many kicks the average covers. */
   kickCount: number;
+}
+
+export interface Weakness {
+  attribute: Attribute;
+  /** The kick that trains it. */
+  kickType: KickType;
 }

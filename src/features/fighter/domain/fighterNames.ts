@@ -16,3 +16,12 @@ export const ATTRIBUTE_NAMES: Record<Attribute, string> = {
   consistency: 'Consistency',
   stamina: 'Stamina',
 };
+
+export const ATTRIBUTE_MEANINGS: Record<Attribute, string> = {
+  power: 'Top speed of the kicking foot',
+  speed: 'Time from chamber to peak',
+  balance: 'How still the standing foot stays',
+  technique: 'Average score',
+  consistency: 'How close together the scores are',
+  stamina: 'How scores hold up over 10 or more kicks in a session',
+};

@@ -1,0 +1,102 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, G, Line, Polygon, Text } from 'react-native-svg';
+
+import { FONT, SIZE, TYPE, usePalette } from '@/theme';
+
+import { ATTRIBUTES, type Attributes } from '../domain/fighter.types';
+import { ATTRIBUTE_NAMES } from '../domain/fighterNames';
+
+const BOX = { width: 340, height: 300 };
+const RADIUS = 100;
+const RINGS = [25, 50, 75, 100];
+/** How far out each label's centre is: farther to the sides, where its width needs the room. */
+const LABEL_REACH = { x: 148, y: 128 };
+
+function pointOn(axis: number, reachX: number, reachY = reachX) {
+  const angle = (2 * Math.PI * axis) / ATTRIBUTES.length;
+  return { x: BOX.width / 2 + reachX * Math.sin(angle), y: BOX.height / 2 - reachY * Math.cos(angle) };
+}
+
+const valuePoint = (axis: number, value: number) => pointOn(axis, (RADIUS * value) / 100);
+const outline = (values: number[]) =>
+  values
+    .map((value, axis) => valuePoint(axis, value))
+    .map(({ x, y }) => `${x},${y}`)
+    .join(' ');
+
+/** An attribute that is not measured has no dot, and reads "—". */
+export function Radar({ attributes }: { attributes: Attributes }) {
+  const palette = usePalette();
+  const values = ATTRIBUTES.map((attribute) => attributes[attribute]);
+  const spoken = ATTRIBUTES.map(
+    (attribute, axis) => `${ATTRIBUTE_NAMES[attribute]} ${values[axis] ?? 'not measured'}`,
+  );
+  return (
+    <View accessible role="img" aria-label={`Radar chart: ${spoken.join(', ')}`} style={styles.radar}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${BOX.width} ${BOX.height}`}>
+        {RINGS.map((ring) => (
+          <Polygon
+            key={ring}
+            points={outline(values.map(() => ring))}
+            fill="none"
+            stroke={ring === 100 ? palette.outline : palette.border}
+          />
+        ))}
+        {ATTRIBUTES.map((attribute, axis) => {
+          const tip = valuePoint(axis, 100);
+          return (
+            <Line
+              key={attribute}
+              x1={BOX.width / 2}
+              y1={BOX.height / 2}
+              x2={tip.x}
+              y2={tip.y}
+              stroke={palette.border}
+            />
+          );
+        })}
+        <Polygon
+          points={outline(values.map((value) => value ?? 0))}
+          fill={palette.brand}
+          fillOpacity={0.2}
+          stroke={palette.brand}
+          strokeWidth={2}
+          strokeLinejoin="round"
+        />
+        {values.map((value, axis) => {
+          const dot = valuePoint(axis, value ?? 0);
+          const label = pointOn(axis, LABEL_REACH.x, LABEL_REACH.y);
+          return (
+            <G key={ATTRIBUTES[axis]}>
+              {value !== null && <Circle cx={dot.x} cy={dot.y} r={4} fill={palette.brand} />}
+              <Text
+                x={label.x}
+                y={label.y - 6}
+                textAnchor="middle"
+                fontFamily={FONT.semibold}
+                fontSize={TYPE.caption.fontSize}
+                fill={palette.secondary}
+              >
+                {ATTRIBUTE_NAMES[ATTRIBUTES[axis]]}
+              </Text>
+              <Text
+                x={label.x}
+                y={label.y + 14}
+                textAnchor="middle"
+                fontFamily={FONT.heavy}
+                fontSize={TYPE.heading.fontSize}
+                fill={palette.text}
+              >
+                {value ?? '—'}
+              </Text>
+            </G>
+          );
+        })}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  radar: { width: '100%', maxWidth: SIZE.form, aspectRatio: BOX.width / BOX.height, alignSelf: 'center' },
+});
