@@ -3,6 +3,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { loadAsync } from 'expo-font';
 
+import { loadStudents } from '@/features/coach';
 import { loadDrills } from '@/features/drills';
 import { journal } from '@/features/journal';
 import { loadSettings } from '@/features/settings';
@@ -25,6 +26,7 @@ export async function startApp(): Promise<void> {
     loadAsync(FONT_FILES).catch(() => undefined),
     loadSettings(),
     loadDrills(),
+    loadStudents(),
     journal.load(),
   ]);
   setTimeout(

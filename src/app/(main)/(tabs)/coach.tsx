@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/routes/navigation/NotFoundScreen';
+export { CoachScreen as default } from '@/features/coach';
