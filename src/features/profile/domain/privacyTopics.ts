@@ -1,0 +1,26 @@
+export const PRIVACY_TOPICS = [
+  {
+    title: 'The camera',
+    text: 'The camera is on only during a session. Each picture is turned into 33 body points on this device and then dropped. No picture or video is saved or sent, and the microphone is never used.',
+  },
+  {
+    title: 'What is saved',
+    text: "Your name, style and settings; each kick's time, scores, measures and body points, as numbers; your drills; and the student reports that you import. All of it is kept in the app's own storage on this device.",
+  },
+  {
+    title: 'What leaves this device',
+    text: 'Only what you send yourself. A progress report holds your display name, tier, best scores, attributes and weekly averages. A drill code holds the drill alone. Codes are not encrypted: anyone who has one can read it.',
+  },
+  {
+    title: 'No account, no tracking',
+    text: 'There is no sign-in, no analytics and no advertising, and the app needs no network. In a browser, the site that you open it from sees requests for the app’s own files, and none of your data.',
+  },
+  {
+    title: 'Speech, clipboard, mail and store',
+    text: 'Cues are spoken by a voice on this device. The clipboard is read only when you tap Paste. Send Feedback opens your mail app with the app’s version as the subject, and Rate opens your app store’s own form.',
+  },
+  {
+    title: 'Deleting your data',
+    text: 'Delete account and data, in Profile, erases everything above from this device. It cannot take back a code that you have already sent.',
+  },
+];

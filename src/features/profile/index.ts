@@ -1,0 +1,2 @@
+export { PrivacyScreen } from './screens/PrivacyScreen';
+export { ProfileScreen } from './screens/ProfileScreen';

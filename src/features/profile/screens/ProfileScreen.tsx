@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+
+import { Button } from '@/shared/ui/Button';
+import { Chevron } from '@/shared/ui/Chevron';
+import { Row } from '@/shared/ui/Row';
+import { Screen } from '@/shared/ui/Screen';
+import { ScreenHeader } from '@/shared/ui/ScreenHeader';
+import { Section } from '@/shared/ui/Section';
+import { StorageNotice } from '@/shared/ui/StorageNotice';
+import { TextField } from '@/shared/ui/TextField';
+import { Tile } from '@/shared/ui/Tile';
+
+import { CoachModeSwitch } from '../components/CoachModeSwitch';
+import { DeleteAccountDialog } from '../components/DeleteAccountDialog';
+import { FeedbackRows } from '../components/FeedbackRows';
+import { ImportDrillRow } from '../components/ImportDrillRow';
+import { ShareProgressRow } from '../components/ShareProgressRow';
+import { StyleChoice } from '../components/StyleChoice';
+import { useNameField } from '../hooks/useNameField';
+
+export function ProfileScreen() {
+  const { field } = useNameField();
+  const [deleting, setDeleting] = useState(false);
+  return (
+    <Screen width="form">
+      <ScreenHeader eyebrow="Profile" title="About you" subtitle="Saved as you go, on this device only." />
+      <StorageNotice />
+      <TextField label="Display name" placeholder="Shown on reports that you share" {...field} />
+      <StyleChoice />
+      <Section title="Coaching">
+        <ImportDrillRow />
+        <ShareProgressRow />
+        <CoachModeSwitch />
+      </Section>
+      <Section title="The app">
+        <Row
+          leading={<Tile icon={BookOpen} />}
+          title="Replay tutorial"
+          meta="How to set up and kick"
+          trailing={<Chevron />}
+          onPress={() => router.push('/tutorial')}
+        />
+        <FeedbackRows />
+        <Row
+          leading={<Tile icon={ShieldCheck} />}
+          title="Privacy"
+          meta="What is saved, and where"
+          trailing={<Chevron />}
+          onPress={() => router.push('/privacy')}
+        />
+      </Section>
+      <Button kind="danger" icon={Trash} label="Delete account and data" onPress={() => setDeleting(true)} />
+      {deleting && <DeleteAccountDialog onClose={() => setDeleting(false)} />}
+    </Screen>
+  );
+}
