@@ -4,7 +4,7 @@ import { createServer, type Server } from 'node:http';
 import sirv from 'sirv';
 
 /** These let the pose model run on several threads. Without them it runs on one. */
-const ISOLATION_HEADERS = new Map([
+export const ISOLATION_HEADERS = new Map([
   ['Cross-Origin-Opener-Policy', 'same-origin'],
   ['Cross-Origin-Embedder-Policy', 'require-corp'],
 ]);

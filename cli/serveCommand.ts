@@ -2,20 +2,19 @@ import { existsSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 
-import { PACKAGE_ROOT } from './packageRoot';
 import { serve } from './serve';
 import { UsageError } from './UsageError';
+import { WEB_FOLDER } from './webFolder';
 
-const WEB_BUILD = join(PACKAGE_ROOT, 'dist/web');
 const DEFAULT_PORT = '8080';
 
 export async function serveCommand(): Promise<void> {
   const port = process.env.PORT?.trim() || DEFAULT_PORT;
   if (!/^\d+$/.test(port) || Number(port) > 65535)
     throw new UsageError(`PORT must be a port number, not "${port}".`);
-  if (!existsSync(join(WEB_BUILD, 'index.html')))
+  if (!existsSync(join(WEB_FOLDER, 'index.html')))
     throw new Error('The app is not built. Run "npm run build:web".');
-  const server = await serve(WEB_BUILD, Number(port)).catch((error: NodeJS.ErrnoException) => {
+  const server = await serve(WEB_FOLDER, Number(port)).catch((error: NodeJS.ErrnoException) => {
     throw error.code === 'EADDRINUSE' ? new Error(`Port ${port} is in use. Set PORT to another.`) : error;
   });
   console.log(`Kick Feedback is at http://localhost:${(server.address() as AddressInfo).port}`);
