@@ -15,10 +15,14 @@ import numpy as np
 import tensorflow as tf
 
 CAPACITY_PX = 640 * 640
-GRAPHS = {"detectorWarp": (224, -1.0), "landmarksWarp": (256, 0.0)}  # side in pixels, value of black
+GRAPHS = {
+    "detectorWarp": dict(side=224, black=-1.0, repeat_edges=False),
+    # Against black, a leg that leaves the picture seems to end at the edge, and the model puts the foot there.
+    "landmarksWarp": dict(side=256, black=0.0, repeat_edges=True),
+}
 
 
-def build(side, black):
+def build(side, black, repeat_edges):
     samples = side * side
     steps = np.arange(side, dtype=np.float32)
 
@@ -27,6 +31,9 @@ def build(side, black):
         per_column, per_row, start = (geometry[i : i + 1] for i in range(first, first + 3))
         at = tf.reshape(steps[None, :] * per_column + (steps[:, None] * per_row + start), [samples])
         before = tf.floor(tf.minimum(tf.nn.relu(at), length - 2))
+        if repeat_edges:
+            offset = tf.minimum(tf.nn.relu(at - before), 1)
+            return before, 1 - offset, offset
         # A tent around each pixel: both weights fall to zero outside the picture, which is therefore black.
         offset = at - before
         return before, tf.nn.relu(1 - tf.abs(offset)), tf.nn.relu(1 - tf.abs(offset - 1))
@@ -63,5 +70,5 @@ def build(side, black):
     return tf.lite.TFLiteConverter.from_concrete_functions([warp.get_concrete_function()], warp).convert()
 
 
-for name, shape in GRAPHS.items():
-    Path(__file__).with_name(f"{name}.tflite").write_bytes(build(*shape))
+for name, options in GRAPHS.items():
+    Path(__file__).with_name(f"{name}.tflite").write_bytes(build(**options))
