@@ -1,0 +1,64 @@
+import { journal } from '@/features/journal';
+import { PLAN as SESSION_PLAN, scoredKick } from '@/features/journal/testing/launch';
+import { deviceStore } from '@/infrastructure/storage/native/deviceStore';
+import { vault } from '@/infrastructure/storage/vault';
+
+import { progressOf } from '../domain/progressOf';
+import { addDrill, drillShelf, findDrill, removeDrill } from '../store/drills.store';
+import { importDrill } from './importDrill';
+
+const PLAN = { name: 'Two', kickType: 'front_snap', targetCount: 2, minScore: 60 };
+
+const progress = () => progressOf(findDrill(PLAN, 'imported'), journal.sessions());
+const drillCount = () => drillShelf.store.getState().records.size;
+const kick = () => journal.startSession(SESSION_PLAN).record(scoredKick());
+
+beforeEach(async () => {
+  let now = 0;
+  jest.spyOn(Date, 'now').mockImplementation(() => ++now);
+  await vault.erase();
+});
+afterEach(() => jest.restoreAllMocks());
+
+test('importing an active drill again keeps its progress and says so', async () => {
+  await importDrill(PLAN);
+  kick();
+  expect(await importDrill(PLAN)).toMatchObject({ message: '“Two” is already active' });
+  expect([drillCount(), progress().completedCount]).toEqual([1, 1]);
+});
+
+test('importing a completed drill starts it again from zero', async () => {
+  await importDrill(PLAN);
+  kick();
+  kick();
+  expect(await importDrill(PLAN)).toMatchObject({ message: 'Started “Two” again' });
+  expect([drillCount(), progress().completedCount]).toEqual([1, 0]);
+});
+
+test('importing a removed drill adds it from zero', async () => {
+  await importDrill(PLAN);
+  kick();
+  removeDrill(progress().id);
+  expect(await importDrill(PLAN)).toMatchObject({ message: 'Added “Two”' });
+  expect(progress().completedCount).toBe(0);
+});
+
+test('deleting a kick takes it back, even from a completed drill', async () => {
+  await importDrill(PLAN);
+  const [first] = [kick(), kick()];
+  expect(progress().status).toBe('done');
+  await journal.deleteKick(first);
+  expect(progress()).toMatchObject({ status: 'active', completedCount: 1 });
+});
+
+test("a coach's own copy, or a drill with the same name and another target, is a different drill", async () => {
+  await addDrill(PLAN, 'own');
+  await importDrill(PLAN);
+  await importDrill({ ...PLAN, targetCount: 3 });
+  expect(drillCount()).toBe(3);
+});
+
+test('a drill that could not be stored is not reported as added', async () => {
+  jest.spyOn(deviceStore, 'set').mockRejectedValue(new Error('Disk error'));
+  expect(await importDrill(PLAN)).toBeNull();
+});
