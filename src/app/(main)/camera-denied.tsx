@@ -1,0 +1,1 @@
+export { CameraDeniedScreen as default } from '@/features/session';

@@ -1,0 +1,52 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { usePoseCamera } from '@/features/camera';
+import type { KickType } from '@/features/kick';
+import { usePreferences, type Preferences } from '@/features/settings';
+import type { Box } from '@/shared/figure';
+
+import type { Framing } from '../../domain/guide/guide.types';
+import { stanceFor } from '../../domain/stanceFor';
+import type { LiveSession } from '../../services/createLiveSession';
+import { GuideOutline } from './GuideOutline';
+import { Skeleton } from './Skeleton';
+
+interface CameraStageProps {
+  session: LiveSession;
+  kickType: KickType;
+  framing: Framing | null;
+}
+
+/** The preview and what is drawn on it. The camera runs, and the screen stays awake, while this is mounted. */
+export function CameraStage({ session, kickType, framing }: CameraStageProps) {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const preferences = usePreferences() as Preferences;
+  const { source, status, preview, mirrored } = usePoseCamera(preferences.cameraFacing);
+  const [box, setBox] = useState<Box | null>(null);
+  const aspect = useStore(session.store, (state) => state.aspect);
+
+  useEffect(() => source.subscribe(session.see), [source, session]);
+  useEffect(() => {
+    if (status === 'cameraLost' || status === 'modelFailed') session.pause(status);
+  }, [status, session]);
+
+  const geometry = box && aspect && { width: box.width, height: box.height, aspect, mirrored };
+  return (
+    <View style={StyleSheet.absoluteFill} onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}>
+      {preview}
+      {geometry ? (
+        <>
+          <GuideOutline
+            points={stanceFor(kickType, preferences, geometry.aspect)}
+            preview={geometry}
+            isGreen={framing === 'ready'}
+          />
+          <Skeleton source={source} preview={geometry} />
+        </>
+      ) : null}
+    </View>
+  );
+}

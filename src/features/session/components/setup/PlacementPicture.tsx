@@ -1,0 +1,61 @@
+import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
+
+import type { KickType } from '@/features/kick';
+import type { Side } from '@/features/pose';
+import type { Preferences } from '@/features/settings';
+import { bodyColors, BodyShape, placeBody, toBody } from '@/shared/figure';
+import { FONT, usePalette } from '@/theme';
+
+import { stanceFor } from '../../domain/stanceFor';
+
+const WIDTH = 320;
+const HEIGHT = 180;
+const MIDDLE = WIDTH / 2;
+const STANCE_SCALE = 185;
+
+interface PlacementPictureProps {
+  kickType: KickType;
+  preferences: Preferences;
+  /** The leg to draw in red. */
+  leg: Side;
+}
+
+/** The room from behind the phone: the phone in front, the kicker beyond it and the target to one side. */
+export function PlacementPicture({ kickType, preferences, leg }: PlacementPictureProps) {
+  const palette = usePalette();
+  const { cameraSide, cameraFacing } = preferences;
+  const way = cameraSide === 'right' ? 1 : -1;
+  const stance = toBody(stanceFor(kickType, preferences, 1), 1, leg);
+  const body = placeBody(stance, { scale: STANCE_SCALE, x: MIDDLE - STANCE_SCALE / 2 - way * 12, y: -28 });
+  const label = {
+    fill: palette.secondary,
+    fontFamily: FONT.semibold,
+    fontSize: 12,
+    textAnchor: 'middle',
+  } as const;
+  const line = { fill: 'none', strokeWidth: 2, strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+  return (
+    <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} aria-hidden>
+      <Path d={`M${MIDDLE} 166L24 106H${WIDTH - 24}Z`} fill={palette.border} />
+      <BodyShape body={body} colors={bodyColors(palette, leg === cameraSide)} />
+      <G transform={`translate(${MIDDLE} 0) scale(${way} 1)`}>
+        <Path {...line} d="M18 66H60m-6 -6l6 6l-6 6" stroke={palette.brand} />
+        <Circle {...line} cx={88} cy={66} r={18} stroke={palette.brand} />
+        <Circle {...line} cx={88} cy={66} r={10} stroke={palette.brand} />
+        <Circle cx={88} cy={66} r={3} fill={palette.brand} />
+      </G>
+      <Text {...label} x={MIDDLE + way * 88} y={40}>
+        Target
+      </Text>
+      <Rect x={MIDDLE - 11} y={134} width={22} height={39} rx={4} fill={palette.text} />
+      {cameraFacing === 'front' ? (
+        <Circle cx={MIDDLE - 5} cy={140} r={2.5} fill={palette.element} />
+      ) : (
+        <Rect x={MIDDLE - 9} y={137} width={18} height={33} rx={2} fill={palette.background} />
+      )}
+      <Text {...label} x={MIDDLE + 22} y={170} textAnchor="start">
+        Phone, 3 m away
+      </Text>
+    </Svg>
+  );
+}

@@ -1,0 +1,21 @@
+import { bestOfSession, commonestFault, type Kick, type Session } from '@/features/journal';
+import { weakestMetric, type Metric } from '@/features/kick';
+
+export interface NextStep {
+  /** Null when every kick was clean. */
+  metric: Metric | null;
+  /** The kick that shows the fault best, or the best kick if there is no fault. */
+  kick: Kick;
+  /** How many kicks had it as their weakest point. */
+  count: number;
+}
+
+export function workOnNext(session: Session): NextStep {
+  const metric = commonestFault(session.kicks);
+  // Replay opens on a kick's own weakest point, so only these kicks would show the fault.
+  const kicks = session.kicks.filter((kick) => weakestMetric(kick.subscores) === metric);
+  const kick = metric
+    ? kicks.reduce((a, b) => (b.subscores[metric] < a.subscores[metric] ? b : a))
+    : bestOfSession(session);
+  return { metric, kick, count: kicks.length };
+}

@@ -1,0 +1,73 @@
+import { openSettings } from 'expo-linking';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import { useState } from 'react';
+import { AppState } from 'react-native';
+
+import { cameraPermission, type CameraAccess } from '@/features/camera';
+import { Banner } from '@/shared/ui/Banner';
+import { Button } from '@/shared/ui/Button';
+import { Dialog } from '@/shared/ui/Dialog';
+import { Row } from '@/shared/ui/Row';
+import { Screen } from '@/shared/ui/Screen';
+import { ScreenHeader } from '@/shared/ui/ScreenHeader';
+import { Tile } from '@/shared/ui/Tile';
+import { goBack } from '@/shared/utils/goBack';
+
+import { CAMERA_HELP } from '../native/cameraHelp';
+import { askForCamera } from '../services/askForCamera';
+
+const TITLES = { denied: 'Camera access is off', unavailable: 'No camera is available' };
+
+export function CameraDeniedScreen() {
+  const { access } = useLocalSearchParams();
+  const problem = access === 'unavailable' ? 'unavailable' : 'denied';
+  const [notice, setNotice] = useState<'noSettings' | 'stillRefused' | null>(null);
+
+  // Back from Settings. A camera that was only busy reads as granted, so that takes "Try again".
+  useFocusEffect(() => {
+    const onChecked = (now: CameraAccess) => now === 'granted' && goBack();
+    const appState = AppState.addEventListener('change', (next) => {
+      if (next === 'active' && problem === 'denied') void cameraPermission.check().then(onChecked);
+    });
+    return () => appState.remove();
+  });
+
+  async function tryAgain() {
+    setNotice(null);
+    const now = await askForCamera();
+    if (now === 'granted') return goBack();
+    router.setParams({ access: now });
+    setNotice('stillRefused');
+  }
+
+  return (
+    <Screen
+      width="form"
+      footer={
+        <>
+          <Button label="Open Settings" onPress={() => openSettings().catch(() => setNotice('noSettings'))} />
+          <Button kind="secondary" label="Try again" onPress={tryAgain} />
+          <Button kind="quiet" label="See a sample breakdown" onPress={() => router.push('/replay/sample')} />
+        </>
+      }
+    >
+      <ScreenHeader
+        backTo="/"
+        eyebrow="Camera"
+        title={TITLES[problem]}
+        subtitle="Kick Feedback needs the camera to see your kicks. The picture stays on this device and is never saved."
+      />
+      {notice === 'stillRefused' && <Banner message="The camera still cannot be used" />}
+      <Row leading={<Tile icon={CameraOff} />} title="What to do" meta={CAMERA_HELP[problem]} />
+      {notice === 'noSettings' && (
+        <Dialog
+          title="Settings cannot be opened from here"
+          message={CAMERA_HELP.denied}
+          closeLabel="OK"
+          onClose={() => setNotice(null)}
+        />
+      )}
+    </Screen>
+  );
+}
