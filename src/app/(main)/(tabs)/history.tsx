@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/routes/navigation/NotFoundScreen';
+export { HistoryScreen as default } from '@/features/history';

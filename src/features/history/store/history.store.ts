@@ -1,0 +1,64 @@
+import { create } from 'zustand';
+
+import { vault } from '@/infrastructure/storage/vault';
+
+import type { Filters, SessionPoint, TrendView } from '../domain/history.types';
+
+/** The top of the view, from the top of an item. Items are measured as they come, so a bare offset would drift. */
+interface Place {
+  index: number;
+  offsetPx: number;
+}
+
+interface HistoryState {
+  filters: Filters;
+  openIds: ReadonlySet<string>;
+  /** What the user has chosen. The rest follows the history. */
+  trend: Partial<TrendView>;
+  /** The chart's point that was last tapped. */
+  picked: SessionPoint | null;
+  place: Place | null;
+}
+
+/** Outlives the screen, which a phone remounts whenever a tab is shown or hidden. */
+export const useHistoryStore = create<HistoryState>(() => ({
+  filters: { kickType: null, side: null },
+  openIds: new Set(),
+  trend: {},
+  picked: null,
+  place: null,
+}));
+
+const update = useHistoryStore.setState;
+
+vault.onErased(() => update(useHistoryStore.getInitialState()));
+
+export function changeTrend(change: Partial<TrendView>): void {
+  update(({ trend }) => ({ trend: { ...trend, ...change }, picked: null }));
+}
+
+/** The chart follows a kick type that is chosen for the list. */
+export function changeFilters(change: Partial<Filters>): void {
+  update(({ filters }) => ({ filters: { ...filters, ...change }, picked: null }));
+  if (change.kickType) changeTrend({ kickType: change.kickType });
+}
+
+export function toggleSession(sessionId: string): void {
+  const openIds = new Set(useHistoryStore.getState().openIds);
+  if (!openIds.delete(sessionId)) openIds.add(sessionId);
+  update({ openIds });
+}
+
+/** Drops any filter that would hide the point's kicks from the list. */
+export function pickPoint(point: SessionPoint): void {
+  update(({ filters }) => ({
+    picked: point,
+    filters: {
+      kickType: filters.kickType === point.session.kickType ? filters.kickType : null,
+      side: filters.side === point.side ? filters.side : null,
+    },
+  }));
+}
+
+export const savedPlace = () => useHistoryStore.getState().place;
+export const savePlace = (place: Place) => update({ place });
