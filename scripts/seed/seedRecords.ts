@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Kick } from '@/features/journal/domain/journal.types';
+import { CLIP_FORMAT, PAGE_FORMAT } from '@/features/journal/domain/journalFormats';
+import type { KickType } from '@/features/kick';
+import { encodeRecord, keyOf } from '@/infrastructure/storage/recordFormat';
+
+import { recordSession } from '../../e2e/support/storage';
+import { createRandom } from './createRandom';
+import { drawAtSkill } from './drawAtSkill';
+import { planTraining, type PlannedKick } from './planTraining';
+
+/** Each type and leg has this many kicks drawn at each step of skill, which the whole history then shares. */
+const VARIANTS = 8;
+const SKILL_STEPS = 12;
+const KICK_INTERVAL_MS = 9000;
+
+/** The stored records of a history of `kickCount` kicks, a session at a time. */
+export async function* seedRecords(kickCount: number, now: number): AsyncIterable<[string, string][]> {
+  const random = createRandom(1);
+  const drawn = new Map<string, { kick: Kick; clip: string }>();
+
+  async function savedKick(kickType: KickType, { side, skill }: PlannedKick) {
+    const step = Math.round(skill * SKILL_STEPS);
+    const key = [kickType, side, step, random.whole(1, VARIANTS)].join();
+    if (!drawn.has(key)) {
+      const kicks = [drawAtSkill(kickType, { side, skill: step / SKILL_STEPS }, random)];
+      const { session, entries } = await recordSession({ kickType, kicks });
+      const [, clip] = entries.find(([stored]) => stored.startsWith(keyOf(CLIP_FORMAT, '')))!;
+      drawn.set(key, { kick: session.kicks[0], clip });
+    }
+    return drawn.get(key)!;
+  }
+
+  for (const { kickType, startedAt, kicks: planned } of planTraining(kickCount, now, random)) {
+    const sessionId = randomUUID();
+    const records: [string, string][] = [];
+    const kicks: Kick[] = [];
+    for (const plan of planned) {
+      const { kick, clip } = await savedKick(kickType, plan);
+      const id = randomUUID();
+      kicks.push({ ...kick, id, sessionId, recordedAt: startedAt + KICK_INTERVAL_MS * (kicks.length + 1) });
+      records.push([keyOf(CLIP_FORMAT, `${sessionId}/${id}`), clip]);
+    }
+    const endedAt = kicks[kicks.length - 1].recordedAt;
+    const session = { id: sessionId, kickType, leadSide: 'left', drillId: null, startedAt, endedAt } as const;
+    yield [
+      ...records,
+      [keyOf(PAGE_FORMAT, `${sessionId}/0000`), encodeRecord(PAGE_FORMAT, { session, kicks })],
+    ];
+  }
+}
