@@ -9,6 +9,7 @@ export { coachingFor } from './domain/coaching/coachingFor';
 export { createKickAnalyzer } from './domain/createKickAnalyzer';
 export { discardMessage } from './domain/discardMessage';
 export { drawKick } from './kicker/drawKick';
+export { drawPeak } from './kicker/drawPeak';
 export { drawStance } from './kicker/drawStance';
 export type { KickerOptions } from './kicker/kicker.types';
 export { SAMPLE_KICKS } from './kicker/sampleKicks';

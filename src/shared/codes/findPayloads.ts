@@ -25,9 +25,9 @@ function refusePrototypes(key: string, value: unknown): unknown {
 
 /** Words after a code are base64 letters too, so a code ends where its JSON does. */
 function decode(base64: string): Payload[] {
-  const bytes = atob(base64.padEnd(4 * Math.ceil(base64.length / 4), 'A'));
-  const json = Uint8Array.from(bytes.slice(0, objectLength(bytes)), (byte) => byte.charCodeAt(0));
   try {
+    const bytes = atob(base64.padEnd(4 * Math.ceil(base64.length / 4), 'A'));
+    const json = Uint8Array.from(bytes.slice(0, objectLength(bytes)), (byte) => byte.charCodeAt(0));
     return [JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(json), refusePrototypes)];
   } catch {
     return [];

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { SCORE_RULE, shape } from '../rules/rules';
 import { readCode } from './readCode';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ATTRIBUTES, TIERS } from '@/features/fighter';
 import { KICK_TYPES } from '@/features/kick';

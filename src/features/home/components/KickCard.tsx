@@ -1,24 +1,33 @@
 import { router } from 'expo-router';
-import Footprints from 'lucide-react-native/icons/footprints';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Kick } from '@/features/journal';
-import { KICK_NAMES, type KickType } from '@/features/kick';
+import { drawPeak, KICK_NAMES, type KickType } from '@/features/kick';
+import { PoseFigure } from '@/shared/figure';
 import { Row } from '@/shared/ui/Row';
-import { Tile } from '@/shared/ui/Tile';
+import { RADIUS, SPACE, usePalette } from '@/theme';
 
 import { BestScore } from './BestScore';
 
+const FIGURE = { width: 64, height: 64 };
+const KICKER = { side: 'right', width: 1, height: 1 } as const;
+
 export function KickCard({ kickType, best }: { kickType: KickType; best: Kick | undefined }) {
+  const palette = usePalette();
   return (
     <Row
-      leading={<Tile icon={Footprints} />}
+      leading={
+        <View style={[styles.picture, { backgroundColor: palette.tint }]}>
+          <PoseFigure points={drawPeak({ ...KICKER, kickType })} aspect={1} side={KICKER.side} {...FIGURE} />
+        </View>
+      }
       title={KICK_NAMES[kickType]}
       onPress={() => router.push({ pathname: '/setup', params: { kickType } })}
       action={<BestScore kickType={kickType} best={best} />}
-      style={styles.card}
     />
   );
 }
 
-const styles = StyleSheet.create({ card: {} });
+const styles = StyleSheet.create({
+  picture: { margin: -SPACE.sm, marginRight: 0, padding: SPACE.sm, borderRadius: RADIUS.control },
+});

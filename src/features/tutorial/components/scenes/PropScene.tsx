@@ -1,0 +1,33 @@
+import { G, Path, Rect } from 'react-native-svg';
+
+import { usePalette } from '@/theme';
+
+import { SceneFigure } from './SceneFigure';
+import { SceneText } from './SceneText';
+
+/** From the side: a phone on a stool, what its camera sees, and the distance to the kicker. */
+export function PropScene() {
+  const palette = usePalette();
+  return (
+    <>
+      <Path d="M44 144L304 26V254H248Z" fill={palette.background} />
+      <G fill="none" stroke={palette.outline} strokeLinecap="round" strokeLinejoin="round">
+        <Path d="M14 254H306" strokeWidth={2} />
+        <Path d="M18 178H62M26 178L20 252M54 178L60 252M23 222H57" strokeWidth={5} />
+        <Path d="M40 268V284M40 276H130M190 276H262M262 268V284" strokeWidth={2} />
+      </G>
+      <Rect
+        x={30}
+        y={136}
+        width={20}
+        height={38}
+        rx={4}
+        fill={palette.brand}
+        stroke={palette.text}
+        strokeWidth={2.5}
+      />
+      <SceneFigure x={217} y={76} width={90} height={179} />
+      <SceneText y={282}>3 m</SceneText>
+    </>
+  );
+}
