@@ -57,7 +57,7 @@ export function CodeImport<T>({ label, format, text, onChangeText, onImport }: C
         value={text}
         onChangeText={change}
         onSubmitEditing={submit}
-        placeholder="The code, or the whole message"
+        placeholder="Paste it here"
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

@@ -9,15 +9,24 @@ import { ATTRIBUTE_NAMES } from '../domain/fighterNames';
 const BOX = { width: 340, height: 300 };
 const RADIUS = 100;
 const RINGS = [25, 50, 75, 100];
-/** How far out each label's centre is: farther to the sides, where its width needs the room. */
-const LABEL_REACH = { x: 148, y: 128 };
+/** From the tip of an axis outward to its label's centre. */
+const LABEL_GAP = { x: 36, y: 26 };
 
-function pointOn(axis: number, reachX: number, reachY = reachX) {
+function valuePoint(axis: number, value: number) {
+  const reach = (RADIUS * value) / 100;
   const angle = (2 * Math.PI * axis) / ATTRIBUTES.length;
-  return { x: BOX.width / 2 + reachX * Math.sin(angle), y: BOX.height / 2 - reachY * Math.cos(angle) };
+  return { x: BOX.width / 2 + reach * Math.sin(angle), y: BOX.height / 2 - reach * Math.cos(angle) };
 }
 
-const valuePoint = (axis: number, value: number) => pointOn(axis, (RADIUS * value) / 100);
+function labelPoint(axis: number) {
+  const { x, y } = valuePoint(axis, 100);
+  const outward = (offset: number) => Math.sign(Math.round(offset));
+  return {
+    x: x + LABEL_GAP.x * outward(x - BOX.width / 2),
+    y: y + LABEL_GAP.y * outward(y - BOX.height / 2),
+  };
+}
+
 const outline = (values: number[]) =>
   values
     .map((value, axis) => valuePoint(axis, value))
@@ -65,7 +74,7 @@ export function Radar({ attributes }: { attributes: Attributes }) {
         />
         {values.map((value, axis) => {
           const dot = valuePoint(axis, value ?? 0);
-          const label = pointOn(axis, LABEL_REACH.x, LABEL_REACH.y);
+          const label = labelPoint(axis);
           return (
             <G key={ATTRIBUTES[axis]}>
               {value !== null && <Circle cx={dot.x} cy={dot.y} r={4} fill={palette.brand} />}

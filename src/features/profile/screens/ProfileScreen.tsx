@@ -3,6 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/shared/ui/Button';
 import { Chevron } from '@/shared/ui/Chevron';
@@ -13,13 +14,14 @@ import { Section } from '@/shared/ui/Section';
 import { StorageNotice } from '@/shared/ui/StorageNotice';
 import { TextField } from '@/shared/ui/TextField';
 import { Tile } from '@/shared/ui/Tile';
+import { SPACE } from '@/theme';
 
 import { CoachModeSwitch } from '../components/CoachModeSwitch';
 import { DeleteAccountDialog } from '../components/DeleteAccountDialog';
 import { FeedbackRows } from '../components/FeedbackRows';
 import { ImportDrillRow } from '../components/ImportDrillRow';
 import { ShareProgressRow } from '../components/ShareProgressRow';
-import { StyleChoice } from '../components/StyleChoice';
+import { StyleRow } from '../components/StyleRow';
 import { useNameField } from '../hooks/useNameField';
 
 export function ProfileScreen() {
@@ -29,8 +31,10 @@ export function ProfileScreen() {
     <Screen width="form">
       <ScreenHeader eyebrow="Profile" title="About you" subtitle="Saved as you go, on this device only." />
       <StorageNotice />
-      <TextField label="Display name" placeholder="Shown on reports that you share" {...field} />
-      <StyleChoice />
+      <View style={styles.about}>
+        <TextField label="Display name" placeholder="Shown on reports that you share" {...field} />
+        <StyleRow />
+      </View>
       <Section title="Coaching">
         <ImportDrillRow />
         <ShareProgressRow />
@@ -58,3 +62,5 @@ export function ProfileScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ about: { gap: SPACE.md } });

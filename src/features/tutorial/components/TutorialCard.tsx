@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { ScreenHeader } from '@/shared/ui/ScreenHeader';
-import { RADIUS, SPACE, usePalette } from '@/theme';
+import { RADIUS, SIZE, SPACE, usePalette } from '@/theme';
 
 import { CARDS, type Card } from '../domain/cards';
 import { CueScene } from './scenes/CueScene';
@@ -35,8 +35,14 @@ export function TutorialCard({ card }: { card: Card }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, paddingHorizontal: SPACE.md, gap: SPACE.lg, userSelect: 'none' },
-  picture: { flexGrow: 1, minHeight: 200, borderRadius: RADIUS.card },
+  card: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.md,
+    gap: SPACE.lg,
+    userSelect: 'none',
+  },
+  picture: { flexGrow: 1, minHeight: 200, maxHeight: SIZE.form, borderRadius: RADIUS.card },
   // Room for the longest text, so that the pictures of all four cards are the same height.
   text: { minHeight: 150 },
 });

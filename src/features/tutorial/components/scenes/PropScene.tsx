@@ -10,9 +10,9 @@ export function PropScene() {
   const palette = usePalette();
   return (
     <>
-      <Path d="M44 144L304 26V254H248Z" fill={palette.background} />
+      <Path d="M44 144L306 40V244H190Z" fill={palette.brand} fillOpacity={0.14} />
       <G fill="none" stroke={palette.outline} strokeLinecap="round" strokeLinejoin="round">
-        <Path d="M14 254H306" strokeWidth={2} />
+        <Path d="M14 244H306" strokeWidth={2} />
         <Path d="M18 178H62M26 178L20 252M54 178L60 252M23 222H57" strokeWidth={5} />
         <Path d="M40 268V284M40 276H130M190 276H262M262 268V284" strokeWidth={2} />
       </G>
