@@ -7,14 +7,17 @@ import type { Picture } from '@/features/pose';
 
 import { CUT_SHORT, CUT_SHORT_LOG, inputArguments, MISSING_FFMPEG } from './ffmpeg';
 import { fixedBlocks } from './fixedBlocks';
+import type { VideoFacts } from './probeVideo';
+import { toneMapFilters } from './toneMapFilters';
 
 /** Slow-motion footage is thinned to about 60 frames a second; more would only cost time. */
 const MIN_FRAME_GAP_S = 0.014;
 
-function decodeArguments(file: string, width: number, height: number): string[] {
+function decodeArguments(file: string, { width, height, transfer }: VideoFacts): string[] {
   const filters = [
     `select='isnan(prev_selected_t)+gte(t-prev_selected_t,${MIN_FRAME_GAP_S})'`,
     `scale=${width}:${height}`,
+    ...toneMapFilters(transfer),
     'format=rgba',
     // Raw video has no times, so each frame's goes to a pipe of its own. Only a frame with an entry is printed.
     'settb=1/1000',
@@ -42,13 +45,13 @@ async function* readTimesMs(lines: AsyncIterable<string[]>): AsyncGenerator<numb
   }
 }
 
-/** A video's pictures, upright and scaled, at the file's own times. ffmpeg waits while the caller is busy. */
+/** A video's pictures, upright and scaled to the size in `facts`, at the file's own times. ffmpeg waits while the caller is busy. */
 export async function* decodeVideo(
   file: string,
-  width: number,
-  height: number,
+  facts: VideoFacts,
 ): AsyncIterable<{ picture: Picture; tMs: number }> {
-  const ffmpeg = spawn('ffmpeg', decodeArguments(file, width, height), {
+  const { width, height } = facts;
+  const ffmpeg = spawn('ffmpeg', decodeArguments(file, facts), {
     stdio: ['ignore', 'pipe', 'pipe', 'pipe'],
   });
   await once(ffmpeg, 'spawn').catch(() => Promise.reject(new Error(MISSING_FFMPEG)));

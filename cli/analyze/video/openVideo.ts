@@ -3,12 +3,12 @@ import { createTracker, trackPicture, WARP_CAPACITY_PX, type PoseFrame } from '@
 import type { Clip } from '../analyze.types';
 import { decodeVideo } from './decodeVideo';
 import { loadModels } from './loadModels';
-import { probeVideo } from './probeVideo';
+import { probeVideo, type VideoFacts } from './probeVideo';
 
-async function* trackVideo(file: string, width: number, height: number): AsyncIterable<PoseFrame> {
+async function* trackVideo(file: string, facts: VideoFacts): AsyncIterable<PoseFrame> {
   const run = await loadModels();
   const tracker = createTracker();
-  for await (const { picture, tMs } of decodeVideo(file, width, height)) {
+  for await (const { picture, tMs } of decodeVideo(file, facts)) {
     yield await trackPicture(tracker, picture, tMs, run);
   }
 }
@@ -20,5 +20,10 @@ export async function openVideo(file: string): Promise<Clip> {
   const [width, height] = [facts.width, facts.height].map((length) =>
     Math.max(2, Math.floor(length * scale)),
   );
-  return { width, height, durationMs: facts.durationMs, frames: trackVideo(file, width, height) };
+  return {
+    width,
+    height,
+    durationMs: facts.durationMs,
+    frames: trackVideo(file, { ...facts, width, height }),
+  };
 }

@@ -8,6 +8,8 @@ export interface VideoFacts {
   width: number;
   height: number;
   durationMs?: number;
+  /** ffmpeg's name for the curve from light to signal. */
+  transfer?: string;
 }
 
 interface Probe {
@@ -15,12 +17,14 @@ interface Probe {
     width?: number;
     height?: number;
     sample_aspect_ratio?: string;
+    color_transfer?: string;
     side_data_list?: { rotation?: number }[];
   }[];
   format: { duration?: string };
 }
 
-const ENTRIES = 'stream=width,height,sample_aspect_ratio:stream_side_data=rotation:format=duration';
+const ENTRIES =
+  'stream=width,height,sample_aspect_ratio,color_transfer:stream_side_data=rotation:format=duration';
 
 async function probe(file: string): Promise<Probe> {
   const args = ['-v', 'warning', '-of', 'json', '-select_streams', 'V:0', '-show_entries', ENTRIES];
@@ -40,7 +44,7 @@ async function probe(file: string): Promise<Probe> {
 export async function probeVideo(file: string): Promise<VideoFacts> {
   const { streams, format } = await probe(file);
   if (streams.length === 0) throw new Error('The file holds no video.');
-  const [{ width, height, sample_aspect_ratio = '', side_data_list = [] }] = streams;
+  const [{ width, height, sample_aspect_ratio = '', color_transfer, side_data_list = [] }] = streams;
   if (!width || !height) throw new Error(CUT_SHORT);
   const [pixelWidth, pixelHeight] = sample_aspect_ratio.split(':').map(Number);
   const shownWidth = width * (pixelWidth / pixelHeight || 1);
@@ -49,5 +53,6 @@ export async function probeVideo(file: string): Promise<VideoFacts> {
     width: onItsSide ? height : shownWidth,
     height: onItsSide ? shownWidth : height,
     durationMs: Number(format.duration) * 1000 || undefined,
+    transfer: color_transfer,
   };
 }
