@@ -20,7 +20,10 @@ const notAnObject = (issue: v.ObjectIssue) =>
 const finite = v.pipe(v.number(NOT_A_NUMBER), v.finite(NOT_A_NUMBER));
 const length = v.pipe(finite, v.gtValue(0, 'must be above 0'));
 // JSON has no NaN, so programs write null for a value that they could not measure.
-const measured = v.nullable(v.number(NOT_A_NUMBER), NaN);
+const measured = v.pipe(
+  v.nullable(v.number(NOT_A_NUMBER)),
+  v.transform((value) => value ?? NaN),
+);
 const points = v.pipe(
   v.array(v.object({ x: measured, y: measured, z: measured, v: measured }, notAnObject), NOT_A_LIST),
   v.check(
