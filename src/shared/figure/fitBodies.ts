@@ -3,10 +3,6 @@ import type { Body, Box, Placement, Point } from './figure.types';
 /** How far the drawing reaches beyond a joint, in body heights. */
 const REACH = { head: 0.065, arm: 0.055, hip: 0.055, leg: 0.033 };
 
-export function jointsOf(body: Body): Point[] {
-  return [body.head, ...body.nearArm, ...body.farArm, ...body.kickingLeg, ...body.supportLeg];
-}
-
 function extremesOf({ head, nearArm, farArm, kickingLeg, supportLeg, size }: Body): Point[] {
   const around = (joints: Point[], reach: number) =>
     joints.flatMap(({ x, y }) =>

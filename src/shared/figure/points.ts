@@ -1,6 +1,8 @@
 import { lerp } from '../utils/numbers';
 import type { Placement, Point } from './figure.types';
 
+export const RAD_PER_DEG = Math.PI / 180;
+
 export function between(from: Point, to: Point, share: number): Point {
   'worklet';
   return { x: lerp(from.x, to.x, share), y: lerp(from.y, to.y, share) };

@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+
+import { BackButton } from '@/shared/ui/BackButton';
+import { Button } from '@/shared/ui/Button';
+import { EmptyState } from '@/shared/ui/EmptyState';
+import { Screen } from '@/shared/ui/Screen';
+import { StorageNotice } from '@/shared/ui/StorageNotice';
+
+export function MissingKick() {
+  return (
+    <Screen>
+      <BackButton home="/history" />
+      <StorageNotice />
+      <EmptyState
+        icon={SearchX}
+        title="This kick isn't here"
+        message="It was deleted, or it was recorded on another device."
+      >
+        <Button label="Go to History" onPress={() => router.dismissTo('/history')} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import Svg, { G } from 'react-native-svg';
+
+import { TARGETS, type Metric } from '@/features/kick';
+
+import type { ShownKick } from '../../domain/replay.types';
+import { DIAGRAM } from './diagram';
+import { HipDiagram } from './HipDiagram';
+import { KneeDiagram } from './KneeDiagram';
+import { SlideDiagram } from './SlideDiagram';
+import { SnapDiagram } from './SnapDiagram';
+
+const MIRROR = `translate(${DIAGRAM.width} 0) scale(-1 1)`;
+
+/** One metric's measure in red against its target in green, kicking the way the body on the stage does. */
+export function MetricDiagram({ kick, metric, facing }: { kick: ShownKick; metric: Metric; facing: number }) {
+  const { chamberDeg, extensionDeg, driftPct, snapMs } = kick.measures;
+  const drawing = {
+    chamber: <KneeDiagram measuredDeg={chamberDeg} targetDeg={TARGETS.chamberDeg.best} />,
+    extension: <KneeDiagram measuredDeg={extensionDeg} targetDeg={TARGETS.extensionDeg.best} />,
+    hipTurn: <HipDiagram kick={kick} nearLeg={(kick.side === 'right') === facing > 0} />,
+    support: <SlideDiagram driftPct={driftPct} />,
+    snap: <SnapDiagram snapMs={snapMs} />,
+  }[metric];
+  return (
+    <Svg {...DIAGRAM} aria-hidden>
+      <G transform={facing < 0 && metric !== 'snap' ? MIRROR : undefined}>{drawing}</G>
+    </Svg>
+  );
+}

@@ -1,0 +1,23 @@
+import { IDEAL_HIP_TURN_DEG, TARGETS, type Metric } from '@/features/kick';
+
+import type { ShownKick } from '../replay.types';
+
+function describeSnap({ measures: { snapMs }, fullRecoil }: ShownKick): string {
+  if (snapMs === null) return 'No full recoil: the knee never bent back';
+  const time = `${Math.round(snapMs)} ms`;
+  return fullRecoil ? `Leg came back in ${time}` : `No full recoil: on pace for ${time}`;
+}
+
+/** What the body did and what earns 100, in words: "Knee folded to 78°" and "45°". */
+export function describeMeasure(kick: ShownKick, metric: Metric): { measured: string; target: string } {
+  const { chamberDeg, extensionDeg, hipTurnDeg, driftPct } = kick.measures;
+  const { low, high } = IDEAL_HIP_TURN_DEG[kick.kickType];
+  const [measured, target] = {
+    chamber: [`Knee folded to ${Math.round(chamberDeg)}°`, `${TARGETS.chamberDeg.best}°`],
+    extension: [`Knee opened to ${Math.round(extensionDeg)}°`, `${TARGETS.extensionDeg.best}°`],
+    hipTurn: [`Hips turned ${Math.round(hipTurnDeg)}°`, `${low}–${high}°`],
+    support: [`Foot slid ${Number(driftPct.toFixed(1))}% of your height`, `${TARGETS.driftPct.best}%`],
+    snap: [describeSnap(kick), `${TARGETS.snapMs.best} ms`],
+  }[metric];
+  return { measured, target };
+}
