@@ -1,111 +1,83 @@
-import { JOINTS, OTHER_SIDE, POINT_COUNT, type PoseFrame, type Side } from '@/features/pose';
-import { median } from '@/shared/utils/numbers';
+import type { PoseFrame } from '@/features/pose';
 
-import { bodyHeight } from './body/bodyHeight';
-import { angleDeg, distance, flatDistance, minus } from './body/vector';
-import type { KickAnalyzer, KickEvent, KickType } from './kick.types';
-import { gradeKick } from './scoring/gradeKick';
+import { toPose } from './body/toPose';
+import { createLowSwingCounter } from './detection/createLowSwingCounter';
+import { isSameBody } from './detection/isSameBody';
+import { changesLeg, extendLift, landingMs, type Lift } from './detection/lift';
+import { sight, type Sighting } from './detection/sight';
+import { discardEvent } from './discardEvent';
+import { judgeLift } from './judgeLift';
+import type { DiscardReason, KickAnalyzer, KickEvent, KickType } from './kick.types';
+import { FRAME, KICK, LOST } from './thresholds';
 
-const SETTLE_MS = 300;
-const tenth = (value: number) => Math.round(value * 10) / 10;
-
-function judge(all: PoseFrame[], aspect: number, side: Side, fromMs: number, toMs: number, type: KickType) {
-  const discard = (reason: 'short' | 'long' | 'bent'): KickEvent => ({
-    type: 'discard',
-    discard: { tMs: fromMs, reason },
-  });
-  if (toMs - fromMs < 250) return discard('short');
-  if (toMs - fromMs > 3000) return discard('long');
-  const frames = all.filter((_, i) => i % Math.ceil(all.length / 90) === 0);
-  const at = (i: number, point: number) => {
-    const { x, y, z } = frames[i].points[point];
-    return { x: x * aspect, y, z: z * aspect };
-  };
-  const { hip, knee, ankle } = JOINTS[side];
-  const support = JOINTS[OTHER_SIDE[side]];
-  const height = median(frames.map(({ points }) => bodyHeight(points, aspect)));
-  const kneeDeg = frames.map((_, i) =>
-    tenth(angleDeg(minus(at(i, hip), at(i, knee)), minus(at(i, ankle), at(i, knee)))),
-  );
-  const indexes = frames.map((_, i) => i);
-  const least = (among: number[], of: (i: number) => number) =>
-    among.reduce((a, b) => (of(b) < of(a) ? b : a));
-  const raised = indexes.slice(1, -1).filter((i) => at(i, ankle).y < at(i, support.knee).y);
-  if (!raised.length) return discard('short');
-  const peak = least(raised, (i) => -distance(at(i, hip), at(i, ankle)));
-  if (kneeDeg[peak] <= 120) return discard('bent');
-  const chamber = least(indexes.slice(0, peak), (i) => kneeDeg[i]);
-  const refolded = indexes.slice(peak + 1).find((i) => kneeDeg[i] <= kneeDeg[chamber] + 20);
-  const recoil = refolded ?? least(indexes.slice(peak + 1), (i) => kneeDeg[i]);
-  const bendShare = (kneeDeg[peak] - kneeDeg[recoil]) / (kneeDeg[peak] - kneeDeg[chamber] - 20);
-  const recoilMs = frames[recoil].tMs - frames[peak].tMs;
-  const slid = (point: number) => flatDistance(at(chamber, point), at(recoil, point));
-  const point = least([support.ankle, support.toe], slid);
-  const hipLine = minus(at(peak, hip), at(peak, support.hip));
-  const aim = minus(at(peak, ankle), at(peak, hip));
-  const measures = {
-    chamberDeg: kneeDeg[chamber],
-    extensionDeg: kneeDeg[peak],
-    hipTurnDeg: tenth(Math.abs(90 - angleDeg(hipLine, { ...aim, y: 0 }))),
-    driftPct: tenth((100 * slid(point)) / height),
-    snapMs: refolded ? tenth(recoilMs) : bendShare > 0 ? tenth(recoilMs / bendShare) : null,
-  };
-  const speeds = indexes
-    .slice(1)
-    .map((i) => (1000 * distance(at(i, ankle), at(i - 1, ankle))) / (frames[i].tMs - frames[i - 1].tMs));
-  const kick = {
-    ...gradeKick(measures, type),
-    side,
-    measures,
-    fullRecoil: refolded !== undefined,
-    chamberFrame: chamber,
-    peakFrame: peak,
-    recoilFrame: recoil,
-    peakFootSpeed: tenth(Math.max(...speeds) / height),
-    chamberToPeakMs: Math.round(frames[peak].tMs - frames[chamber].tMs),
-    durationMs: Math.round(toMs - fromMs),
-    aspect,
-    frames,
-    kneeDeg,
-    slide: { point, fromFrame: chamber, toFrame: recoil },
-  };
-  return { type: 'kick', kick } satisfies KickEvent;
-}
-
+/**
+ * Each frame gets only a glance, to see whether a foot is up. The last moments are kept, and are repaired
+ * and measured once, when the foot has settled.
+ */
 export function createKickAnalyzer(kickType: KickType): KickAnalyzer {
-  let frames: PoseFrame[] = [];
-  let lastAspect = 1;
-  let kick: { side: Side; fromMs: number; landedMs: number | null } | null = null;
+  const lowSwings = createLowSwingCounter();
+  let recent: Sighting[] = [];
+  let lift: Lift | null = null;
+  /** A kick can start only after the kicker was seen not kicking. */
+  let ready = false;
+  let clockMs = -Infinity;
+  let aspect = 1;
 
-  function finish(): KickEvent[] {
-    const ended = kick;
-    kick = null;
-    if (!ended || ended.landedMs === null) return [];
-    return [judge(frames, lastAspect, ended.side, ended.fromMs, ended.landedMs, kickType)];
+  /** Judges the lift if its foot has landed. Otherwise discards it for `reason`, or drops it silently. */
+  function endLift(reason?: DiscardReason): KickEvent[] {
+    if (!lift) return [];
+    const { fromMs } = lift;
+    const lastMs = recent[recent.length - 1].tMs;
+    const toMs = landingMs(lift, lastMs);
+    lift = null;
+    ready = toMs !== null;
+    lowSwings.reset();
+    if (toMs !== null) return judgeLift(recent, { fromMs, toMs }, aspect, kickType);
+    return reason ? [discardEvent(reason, fromMs, recent)] : [];
   }
 
-  function push(frame: PoseFrame, aspect: number): KickEvent[] {
-    const { tMs, points } = frame;
-    if (points.length !== POINT_COUNT) {
-      if (!kick || tMs - frames[frames.length - 1].tMs < SETTLE_MS) return [];
-      if (kick.landedMs !== null) return finish();
-      kick = null;
-      return [{ type: 'discard', discard: { tMs, reason: 'lost' } }];
-    }
-    lastAspect = aspect;
-    frames = [...frames.filter((kept) => tMs - kept.tMs <= (kick ? 4000 : SETTLE_MS)), frame];
-    if (!kick) {
-      const side = (['left', 'right'] as const).find(
-        (leg) => points[JOINTS[leg].ankle].y < points[JOINTS[OTHER_SIDE[leg]].knee].y,
-      );
-      if (side) kick = { side, fromMs: tMs, landedMs: null };
-      return [];
-    }
-    const support = JOINTS[OTHER_SIDE[kick.side]];
-    const down = points[JOINTS[kick.side].ankle].y > (points[support.knee].y + points[support.ankle].y) / 2;
-    kick.landedMs = down ? (kick.landedMs ?? tMs) : null;
-    return kick.landedMs !== null && tMs - kick.landedMs >= SETTLE_MS ? finish() : [];
+  function forget(reason?: DiscardReason): KickEvent[] {
+    const events = endLift(reason);
+    recent = [];
+    ready = false;
+    return events;
   }
 
-  return { push, finish, isKicking: () => kick !== null };
+  /** What time alone ends. It looks at no new frame, so an empty frame and a missing one act alike. */
+  function passTime(tMs: number): KickEvent[] {
+    const last = recent[recent.length - 1];
+    if (!last) return [];
+    if (tMs - last.tMs > LOST.unseenMs) return forget('lost');
+    if (!lift) return [];
+    const landedMs = landingMs(lift, last.tMs);
+    if (landedMs !== null) return tMs - landedMs >= KICK.settleMs ? endLift() : [];
+    return (lift.rest ?? last).tMs - lift.fromMs > KICK.maxMs ? endLift('long') : [];
+  }
+
+  function see(seen: Sighting): KickEvent[] {
+    const events = lift && changesLeg(lift, seen) ? endLift() : [];
+    recent.push(seen);
+    if (lift || (ready && seen.level === 'up')) {
+      lift = extendLift(lift, seen);
+      return events;
+    }
+    while (seen.tMs - recent[0].tMs > KICK.historyMs) recent.shift();
+    ready = seen.level !== 'up';
+    return ready && lowSwings.push(seen, aspect) ? [discardEvent('low', seen.tMs, recent)] : [];
+  }
+
+  function push(frame: PoseFrame, frameAspect: number): KickEvent[] {
+    if (!Number.isFinite(frame.tMs) || !Number.isFinite(frameAspect) || frameAspect <= 0) return [];
+    const restarted = frameAspect !== aspect || frame.tMs < clockMs - FRAME.restartMs;
+    if (!restarted && frame.tMs < clockMs + FRAME.minIntervalMs) return [];
+    const events = restarted ? forget('lost') : passTime(frame.tMs);
+    clockMs = frame.tMs;
+    aspect = frameAspect;
+    const pose = toPose(frame, aspect);
+    const seen = pose && sight(pose, aspect);
+    const last = recent[recent.length - 1];
+    return seen && (!last || isSameBody(last, seen)) ? [...events, ...see(seen)] : events;
+  }
+
+  return { push, finish: () => forget(), isKicking: () => lift !== null };
 }

@@ -33,3 +33,21 @@ export function angleDeg(a: Vector, b: Vector): number {
   const cosine = dot(a, b) / (Math.sqrt(dot(a, a) * dot(b, b)) || 1);
   return Math.acos(clamp(cosine, -1, 1)) * DEG_PER_RAD;
 }
+
+export function cross(a: Vector, b: Vector): Vector {
+  return { x: a.y * b.z - a.z * b.y, y: a.z * b.x - a.x * b.z, z: a.x * b.y - a.y * b.x };
+}
+
+/** Zero stays zero. */
+export function unit(a: Vector): Vector {
+  const length = Math.sqrt(dot(a, a)) || 1;
+  return { x: a.x / length, y: a.y / length, z: a.z / length };
+}
+
+/** The vector that has `of(axis)` on each axis. */
+export function byAxis(of: (axis: keyof Vector) => number): Vector {
+  return { x: of('x'), y: of('y'), z: of('z') };
+}
+
+/** In a pose, y runs down the picture. */
+export const DOWN: Vector = { x: 0, y: 1, z: 0 };

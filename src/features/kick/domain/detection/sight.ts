@@ -1,0 +1,47 @@
+import { JOINTS, OTHER_SIDE, type Side } from '@/features/pose';
+import { mean } from '@/shared/utils/numbers';
+
+import { centreOf } from '../body/centreOf';
+import { footHeight, MID_SHIN } from '../body/footHeight';
+import type { Pose } from '../body/pose.types';
+import { poseHeight } from '../body/poseHeight';
+import type { Vector } from '../body/vector';
+import { KICK, LOST } from '../thresholds';
+import { isKickingPose } from './isKickingPose';
+
+/** What one pose shows. The model swaps left and right, so it speaks of the higher foot, whichever that is. */
+export interface Sighting extends Pose {
+  height: number;
+  hips: Vector;
+  /** The model's name for the higher foot. */
+  side: Side;
+  foot: Vector;
+  /** `up` is a kicking pose, and `down` is below mid-shin. */
+  level: 'up' | 'between' | 'down';
+  confident: boolean;
+  footInPicture: boolean;
+}
+
+const KEY_POINTS = [JOINTS.left, JOINTS.right].flatMap(({ hip, knee, ankle }) => [hip, knee, ankle]);
+
+export function sight(pose: Pose, aspect: number): Sighting {
+  const { tMs, points } = pose;
+  const side = points[JOINTS.left.ankle].y < points[JOINTS.right.ankle].y ? 'left' : 'right';
+  const [kicking, support] = [JOINTS[side], JOINTS[OTHER_SIDE[side]]];
+  const height = poseHeight(points);
+  const foot = points[kicking.ankle];
+  const hips = centreOf(pose, 'hip');
+  const isDown =
+    footHeight(pose, kicking, support) < MID_SHIN && foot.y - hips.y > KICK.minFootBelowHips * height;
+  return {
+    tMs,
+    points,
+    height,
+    hips,
+    side,
+    foot,
+    level: isKickingPose(pose, { kicking, support, height, aspect }) ? 'up' : isDown ? 'down' : 'between',
+    confident: mean(KEY_POINTS.map((point) => points[point].v)) >= LOST.minConfidence,
+    footInPicture: Math.abs(foot.x) <= aspect / 2 && Math.abs(foot.y) <= 0.5,
+  };
+}
