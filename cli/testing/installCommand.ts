@@ -12,7 +12,13 @@ export function installCommand() {
   beforeAll(() => {
     for (const name of ['assets', 'node_modules'])
       symlinkSync(join(PACKAGE_ROOT, name), join(folder, name), 'junction');
-    const options = { entryPoints: ['cli/main.ts'], bundle: true, platform: 'node', outfile: bundle };
+    const options = {
+      entryPoints: ['cli/main.ts'],
+      bundle: true,
+      platform: 'node',
+      external: ['@litertjs/core'],
+      outfile: bundle,
+    };
     // esbuild's API refuses Jest's sandbox.
     execFileSync(process.execPath, ['-e', `require('esbuild').buildSync(${JSON.stringify(options)})`], {
       cwd: PACKAGE_ROOT,
