@@ -33,6 +33,12 @@ test('allowing the prompt grants the camera', async () => {
   expect(await cameraPermission.request()).toBe('granted');
 });
 
+test('a camera that is already allowed is not asked for again', async () => {
+  const prompt = givenPhone({ status: 'authorized' });
+  expect(await cameraPermission.request()).toBe('granted');
+  expect(prompt).not.toHaveBeenCalled();
+});
+
 test('a first refusal is denied, although Android still calls it undetermined', async () => {
   givenPhone({ status: 'not-determined' });
   expect(await cameraPermission.request()).toBe('denied');

@@ -20,8 +20,11 @@ async function check(): Promise<CameraAccess> {
 }
 
 async function request(): Promise<CameraAccess> {
-  // Asked even when it reads as denied: Android prompts again after "Ask every time" is chosen in Settings.
-  return (await VisionCamera.requestCameraPermission()) ? check() : 'denied';
+  // Asking sends an Android app to the background for a moment, even if no prompt shows. A permission that reads
+  // as denied is still asked for: Android prompts again after "Ask every time" is chosen in Settings.
+  const isAllowed =
+    VisionCamera.cameraPermissionStatus === 'authorized' || (await VisionCamera.requestCameraPermission());
+  return isAllowed ? check() : 'denied';
 }
 
 export const cameraPermission: CameraPermission = { check, request };
