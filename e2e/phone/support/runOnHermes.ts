@@ -39,12 +39,12 @@ function lower(script: string): string {
  */
 export function runOnHermes<Result>(script: string, expression: string, { optimised = false } = {}): Result {
   const program = `${script};\nprint(JSON.stringify(${expression}));`;
-  const { HERMES } = process.env;
+  const newHermes = process.env.HERMES;
   const { status, stdout, stderr, error } = spawnSync(
     HERMES ?? OLD_HERMES,
     ['-w', optimised ? '-O' : '-O0', '-'],
     {
-      input: HERMES ? program : lower(program),
+      input: newHermes ? program : lower(program),
       encoding: 'utf8',
       maxBuffer: Infinity,
     },
