@@ -12,14 +12,20 @@ function chain(joints: Point[], radii: number[], size: number): string {
   return path;
 }
 
-export function legPath([hip, knee, ankle, heel, toe]: Point[], size: number): string {
+/** A leg from the knee down. */
+export function shinPath([, knee, ankle, heel, toe]: Point[], size: number): string {
   'worklet';
   const calf = between(knee, ankle, 0.3);
   const instep = between(ankle, heel, 0.35);
   return (
-    chain([hip, knee, calf, ankle], [0.05, 0.031, 0.032, 0.019], size) +
+    chain([knee, calf, ankle], [0.031, 0.032, 0.019], size) +
     chain([ankle, heel, toe, instep], [0.019, 0.018, 0.012, 0.024], size)
   );
+}
+
+export function legPath(leg: Point[], size: number): string {
+  'worklet';
+  return chain(leg.slice(0, 2), [0.05, 0.031], size) + shinPath(leg, size);
 }
 
 function armPath([shoulder, elbow, wrist]: Point[], size: number): string {

@@ -1,5 +1,5 @@
 export { BODY_PARTS, bodyColors } from './bodyColors';
-export { bodyPaths, legPath, silhouettePath } from './bodyPaths';
+export { bodyPaths, legPath, shinPath, silhouettePath } from './bodyPaths';
 export { BodyShape } from './BodyShape';
 export { capsule } from './capsule';
 export type { Body, BodyPart, Box, Placement, Point } from './figure.types';

@@ -5,9 +5,8 @@ import { weakestMetric, type Metric } from '@/features/kick';
 import { SPACE } from '@/theme';
 
 import type { Comparison, Footage } from '../domain/replay.types';
-import { buildScene } from '../domain/scene/buildScene';
 import { usePlayback } from '../hooks/usePlayback';
-import { useStageBox } from '../hooks/useStageBox';
+import { useScene } from '../hooks/useScene';
 import { useReplayKeys } from '../native/useReplayKeys';
 import { changePlaybackSettings, usePlaybackSettings } from '../store/playback.store';
 import { CompareSwitch } from './CompareSwitch';
@@ -25,15 +24,16 @@ interface BreakdownProps extends Footage {
 
 /** One kick, frame by frame. It opens paused on the fault, or on the peak of a clean kick. */
 export function Breakdown({ kick, clip, comparison, comparing, onCompare }: BreakdownProps) {
-  const box = useStageBox();
   const scrollToTop = useScrollToTop();
   const settings = usePlaybackSettings();
+  const [picked, setPicked] = useState<Metric | null>(null);
+
   const compared = comparing ? comparison : null;
   const ghost = compared?.clip ? { ...compared, clip: compared.clip } : null;
-  const scene = buildScene({ kick, clip }, ghost, box);
+  const scene = useScene({ kick, clip }, ghost);
 
   const weakest = weakestMetric(kick.subscores);
-  const [picked, setPicked] = useState<Metric | null>(null);
+
   const focus = picked ?? (ghost ? null : weakest);
   const frameOf = (metric: Metric | null) => (metric ? scene.corrections[metric].frame : kick.peakFrame);
   const playback = usePlayback(scene.track.timesMs, frameOf(focus), settings);

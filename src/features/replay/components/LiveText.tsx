@@ -4,7 +4,7 @@ import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reani
 const AnimatedInput = Animated.createAnimatedComponent(TextInput);
 
 /** Text inside a drawing grows only this much with the system's text size; its words are also given in full. */
-export const DRAWN_TEXT_GROWTH = 1.15;
+const DRAWN_TEXT_GROWTH = 1.15;
 
 interface LiveTextProps {
   /** One for each frame. */

@@ -5,7 +5,7 @@ import { Tappable } from '@/shared/ui/Tappable';
 import { Typography } from '@/shared/ui/Typography';
 import { SPACE } from '@/theme';
 
-import type { ShownKick } from '../domain/replay.types';
+import type { Scene, ShownKick } from '../domain/replay.types';
 import { describeMeasure } from '../domain/score/describeMeasure';
 import { MetricDiagram } from './diagrams/MetricDiagram';
 
@@ -20,13 +20,13 @@ const TITLES: Record<Metric, string> = {
 interface MetricCardProps {
   kick: ShownKick;
   metric: Metric;
-  facing: number;
+  scene: Scene;
   /** Goes back to the frame where it was measured. */
   onPress(): void;
 }
 
 /** The measure against its target, in the two colours of the picture above it. */
-export function MetricCard({ kick, metric, facing, onPress }: MetricCardProps) {
+export function MetricCard({ kick, metric, scene, onPress }: MetricCardProps) {
   const { measured, target } = describeMeasure(kick, metric);
   const aim = kick.subscores[metric] === 100 ? `On target: ${target}` : `Aim for ${target}`;
   return (
@@ -35,7 +35,7 @@ export function MetricCard({ kick, metric, facing, onPress }: MetricCardProps) {
       onPress={onPress}
       style={styles.card}
     >
-      <MetricDiagram kick={kick} metric={metric} facing={facing} />
+      <MetricDiagram kick={kick} metric={metric} scene={scene} />
       <View style={styles.words}>
         <Typography variant="caption" color="secondary">
           {TITLES[metric]}

@@ -49,7 +49,7 @@ export function Player({ kick, scene, playback, focus, ghost }: PlayerProps) {
             <MetricCard
               kick={kick}
               metric={focus}
-              facing={scene.facing}
+              scene={scene}
               onPress={() => playback.glideTo(scene.corrections[focus].frame)}
             />
           ) : ghost ? (

@@ -1,14 +1,18 @@
 import { useState } from 'react';
 
-import { KICK_NAMES } from '@/features/kick';
+import { KICK_NAMES, SAMPLE_KICKS } from '@/features/kick';
 
-import { drawSample } from '../domain/drawSample';
+import { drawFootage } from '../domain/drawFootage';
 import { Breakdown } from './Breakdown';
 import { ReplayFrame } from './ReplayFrame';
 import { Verdict } from './Verdict';
 
+const [FAULTY] = SAMPLE_KICKS;
+
+/** A drawn kick with a common fault, and a clean one to compare it with. */
 export function SampleReplay() {
-  const [{ sample, clean }] = useState(drawSample);
+  const [sample] = useState(() => drawFootage(FAULTY));
+  const [clean] = useState(() => drawFootage({ kickType: FAULTY.kickType }));
   const [comparing, setComparing] = useState(false);
   const { kick } = sample;
   return (

@@ -12,7 +12,7 @@ import { RADIUS, SIZE, SPACE, TYPE, usePalette } from '@/theme';
 
 import type { ShownKick } from '../domain/replay.types';
 
-export const VERDICT_HEIGHT = 70;
+const VERDICT_HEIGHT = 70;
 
 /** The score and the cue. Tapping the cue explains it and gives a drill. */
 export function Verdict({ kick }: { kick: ShownKick }) {
@@ -23,7 +23,7 @@ export function Verdict({ kick }: { kick: ShownKick }) {
   useAnnouncement(`Score ${kick.score}. ${kick.cue}`);
   const cue = <Typography variant="heading">{kick.cue}</Typography>;
   return (
-    <View aria-live="polite" style={styles.verdict}>
+    <View role="status" style={styles.verdict}>
       <View accessible style={styles.score}>
         <Typography variant="score" testID="score">
           {kick.score}

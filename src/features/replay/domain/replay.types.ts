@@ -26,6 +26,10 @@ export interface Correction {
   joint: Point;
   /** The leg as it should be, from hip to toe. Null when there is nothing to move. */
   leg: Point[] | null;
+  /** The thigh is right as it is. */
+  shinOnly?: boolean;
+  /** The real thigh would hide it, as when a turning kick folds toward the camera. */
+  inFront?: boolean;
   /** The way to move, as a curve from its first point, toward the second, to the third. */
   arrow: Point[] | null;
 }
@@ -40,6 +44,8 @@ export interface Scene {
   floorY: number;
   /** 1 when the kick travels to the right, −1 to the left. */
   facing: number;
+  /** The same for the standing foot's slide. */
+  slideDirection: number;
   kicksWithNearLeg: boolean;
 }
 

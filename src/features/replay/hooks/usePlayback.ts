@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   Easing,
   ReduceMotion,
@@ -43,11 +43,15 @@ export function usePlayback(
   const timeMs = useSharedValue(timesMs[firstFrame]);
   const [frame, setFrame] = useState(firstFrame);
   const [playing, setPlaying] = useState(false);
+  // On a phone a write to the clock lands later than a read, so Play says where it starts.
+  const startMs = useRef<number | null>(null);
   const last = timesMs.length - 1;
   const endMs = timesMs[last];
 
   useEffect(() => {
     if (!playing) return;
+    const nowMs = startMs.current ?? timeMs.get();
+    startMs.current = null;
     const finish = () => {
       setFrame(last);
       setPlaying(false);
@@ -61,10 +65,10 @@ export function usePlayback(
       const rewind = withDelay(LOOP_REST_MS, withTiming(0, { duration: 0 }), ALWAYS);
       const lap = withSequence(ALWAYS, rewind, withTiming(endMs, pace(0)));
       const laps = withRepeat(lap, -1, false, undefined, ALWAYS);
-      timeMs.set(withSequence(ALWAYS, withTiming(endMs, pace(timeMs.get())), laps));
+      timeMs.set(withSequence(ALWAYS, withTiming(endMs, pace(nowMs)), laps));
     } else {
       timeMs.set(
-        withTiming(endMs, pace(timeMs.get()), (finished) => {
+        withTiming(endMs, pace(nowMs), (finished) => {
           'worklet';
           if (finished) scheduleOnRN(finish);
         }),
@@ -85,7 +89,8 @@ export function usePlayback(
 
   function toggle() {
     if (playing) return step(0);
-    if (frame === last) timeMs.set(0);
+    startMs.current = frame === last ? 0 : timesMs[frame];
+    timeMs.set(startMs.current);
     setPlaying(true);
   }
 

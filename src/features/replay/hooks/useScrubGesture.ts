@@ -1,7 +1,9 @@
 import { Gesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { nearestFrame } from '../domain/worklets/frameAt';
+import type { Point } from '@/shared/figure';
+
+import { frameUnderDrag, frameUnderTap, type Ruler } from '../domain/worklets/frameUnder';
 import type { Playback } from './usePlayback';
 
 /** A drag is told from a scroll by which of these it passes first. */
@@ -9,27 +11,31 @@ const ACROSS_PX = 4;
 const DOWN_PX = 14;
 
 /** Dragging or tapping moves the clock on the UI thread. React hears only where it starts and ends. */
-export function useScrubGesture(
-  { timeMs, holdAt }: Playback,
-  timesMs: number[],
-  startX: number,
-  pxPerMs: number,
-) {
-  const follow = ({ x }: { x: number }) => {
+export function useScrubGesture({ timeMs, holdAt }: Playback, ruler: Ruler) {
+  const stopAt = (frame: number) => {
     'worklet';
-    const frame = nearestFrame(timesMs, (x - startX) / pxPerMs);
-    timeMs.set(timesMs[frame]);
-    return frame;
+    timeMs.set(ruler.timesMs[frame]);
+    scheduleOnRN(holdAt, frame);
   };
-  const hold = (touch: { x: number }) => {
+  const grip = (touch: Point) => {
     'worklet';
-    scheduleOnRN(holdAt, follow(touch));
+    stopAt(frameUnderDrag(ruler, touch));
   };
-  const drag = Gesture.Pan()
-    .activeOffsetX([-ACROSS_PX, ACROSS_PX])
-    .failOffsetY([-DOWN_PX, DOWN_PX])
-    .onStart(hold)
-    .onUpdate(follow)
-    .onEnd(hold);
-  return Gesture.Race(drag, Gesture.Tap().maxDistance(DOWN_PX).onEnd(hold));
+  const follow = (touch: Point) => {
+    'worklet';
+    timeMs.set(ruler.timesMs[frameUnderDrag(ruler, touch)]);
+  };
+  const jump = (touch: Point) => {
+    'worklet';
+    stopAt(frameUnderTap(ruler, touch));
+  };
+  return Gesture.Race(
+    Gesture.Pan()
+      .activeOffsetX([-ACROSS_PX, ACROSS_PX])
+      .failOffsetY([-DOWN_PX, DOWN_PX])
+      .onStart(grip)
+      .onUpdate(follow)
+      .onEnd(grip),
+    Gesture.Tap().maxDistance(DOWN_PX).onEnd(jump),
+  );
 }

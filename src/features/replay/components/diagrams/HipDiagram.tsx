@@ -1,4 +1,4 @@
-import { Circle, Line, Path } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 
 import { IDEAL_HIP_TURN_DEG } from '@/features/kick';
 import { capsule, polar, RAD_PER_DEG, xy } from '@/shared/figure';
@@ -7,9 +7,9 @@ import { usePalette } from '@/theme';
 import type { ShownKick } from '../../domain/replay.types';
 import { DIAGRAM } from './diagram';
 
-const CENTRE = { x: 42, y: DIAGRAM.height / 2 };
+const CENTRE = { x: 38, y: DIAGRAM.height / 2 };
 const RANGE_PX = 36;
-const HIP_PX = 22;
+const HIP_PX = 15;
 const TARGET_X = DIAGRAM.width - 10;
 
 /** The hip line from above, over the range that it should lie in, with the target to the right. */
@@ -22,30 +22,18 @@ export function HipDiagram({ kick, nearLeg }: { kick: ShownKick; nearLeg: boolea
   const wedge = (length: number) =>
     `M${xy(CENTRE)}L${xy(at(low, length))}A${RANGE_PX} ${RANGE_PX} 0 0 ${nearLeg ? 0 : 1} ${xy(at(high, length))}Z`;
   const kickingHip = at(hipTurnDeg, HIP_PX);
-  const aim = { x1: CENTRE.x, x2: TARGET_X, y1: CENTRE.y, y2: CENTRE.y };
+  const range = { d: wedge(RANGE_PX) + wedge(-RANGE_PX), strokeLinejoin: 'round' } as const;
+  const target = { cx: TARGET_X, cy: kickingHip.y };
   return (
     <>
-      <Circle cx={CENTRE.x} cy={CENTRE.y} r={RANGE_PX} fill="none" stroke={palette.border} />
-      <Line {...aim} stroke={palette.outline} strokeDasharray="3 3" />
-      <Circle
-        cx={TARGET_X}
-        cy={CENTRE.y}
-        r={8}
-        fill={palette.background}
-        stroke={palette.secondary}
-        strokeWidth={2}
-      />
-      <Circle cx={TARGET_X} cy={CENTRE.y} r={3} fill={palette.secondary} />
-      <Path
-        d={wedge(RANGE_PX) + wedge(-RANGE_PX)}
-        fill={palette.goodTint}
-        stroke={palette.good}
-        strokeWidth={2}
-        strokeLinejoin="round"
-      />
-      <Path d={capsule(at(hipTurnDeg, -HIP_PX), 6, kickingHip, 6)} fill={palette.outline} />
-      <Path d={capsule(CENTRE, 6, kickingHip, 7)} fill={palette.brand} />
+      <Path {...range} fill={palette.goodTint} />
+      <Path d={capsule(kickingHip, 6, { x: TARGET_X - 14, y: kickingHip.y }, 3)} fill={palette.brand} />
+      <Path d={capsule(at(hipTurnDeg, -HIP_PX), 8, kickingHip, 8)} fill={palette.outline} />
+      <Path d={capsule(at(hipTurnDeg, -RANGE_PX), 1.2, at(hipTurnDeg, RANGE_PX), 1.2)} fill={palette.brand} />
+      <Path {...range} fill="none" stroke={palette.good} strokeWidth={2} />
       <Circle cx={CENTRE.x} cy={CENTRE.y} r={9} fill={palette.secondary} />
+      <Circle {...target} r={8} fill="none" stroke={palette.secondary} strokeWidth={2} />
+      <Circle {...target} r={3} fill={palette.secondary} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import Svg, { G } from 'react-native-svg';
 
 import { TARGETS, type Metric } from '@/features/kick';
 
-import type { ShownKick } from '../../domain/replay.types';
+import type { Scene, ShownKick } from '../../domain/replay.types';
 import { DIAGRAM } from './diagram';
 import { HipDiagram } from './HipDiagram';
 import { KneeDiagram } from './KneeDiagram';
@@ -11,8 +11,10 @@ import { SnapDiagram } from './SnapDiagram';
 
 const MIRROR = `translate(${DIAGRAM.width} 0) scale(-1 1)`;
 
-/** One metric's measure in red against its target in green, kicking the way the body on the stage does. */
-export function MetricDiagram({ kick, metric, facing }: { kick: ShownKick; metric: Metric; facing: number }) {
+/** One metric's measure in red against its target in green, moving the way the body on the stage does. */
+export function MetricDiagram({ kick, metric, scene }: { kick: ShownKick; metric: Metric; scene: Scene }) {
+  const { facing, slideDirection } = scene;
+  const direction = metric === 'support' ? slideDirection : facing;
   const { chamberDeg, extensionDeg, driftPct, snapMs } = kick.measures;
   const drawing = {
     chamber: <KneeDiagram measuredDeg={chamberDeg} targetDeg={TARGETS.chamberDeg.best} />,
@@ -23,7 +25,7 @@ export function MetricDiagram({ kick, metric, facing }: { kick: ShownKick; metri
   }[metric];
   return (
     <Svg {...DIAGRAM} aria-hidden>
-      <G transform={facing < 0 && metric !== 'snap' ? MIRROR : undefined}>{drawing}</G>
+      <G transform={direction < 0 && metric !== 'snap' ? MIRROR : undefined}>{drawing}</G>
     </Svg>
   );
 }

@@ -26,11 +26,10 @@ export function CorrectionMarks({
   const { joint, arrow, frame } = correction;
   const label = { width: words.length * LETTER_PX + 16, height: KNEE_LABEL.height };
   const { x, y } = correctionLabelSpot(scene, correction, label);
-  const ring = { cx: joint.x, cy: joint.y, r: RING_RADIUS * scene.track.bodies[frame].size, fill: 'none' };
+  const ring = { cx: joint.x, cy: joint.y, r: RING_RADIUS * scene.track.bodies[frame].size };
   return (
     <Svg {...scene.box}>
-      <Circle {...ring} stroke={palette.element} strokeWidth={5} />
-      <Circle {...ring} stroke={palette.text} strokeWidth={2} />
+      <Circle {...ring} fill={palette.background} fillOpacity={0.3} stroke={palette.text} strokeWidth={2} />
       {arrow && <Arrow points={arrow} color={palette.good} />}
       <Rect
         {...label}

@@ -25,13 +25,20 @@ interface StageProps {
   label: string;
 }
 
-/** The moving body. The corrected leg lies between two layers of it, so that it never hides the real one. */
+/** The moving body. The corrected leg lies between two layers of it, so that it does not hide the real one. */
 export function Stage({ kick, scene, focus, timeMs, liveFrame, label }: StageProps) {
   const palette = usePalette();
   const { box, floorY, track } = scene;
   const moment = useDerivedValue(() => drawMoment(scene, timeMs.get()));
   const colors = bodyColors(palette, scene.kicksWithNearLeg);
   const correction = focus && scene.corrections[focus];
+  const correctedLeg = correction?.leg && (
+    <CorrectionLayer frame={liveFrame} shownAt={correction.frame}>
+      <Svg {...box}>
+        <CorrectedLeg leg={correction.leg} size={track.bodies[0].size} shinOnly={correction.shinOnly} />
+      </Svg>
+    </CorrectionLayer>
+  );
   return (
     <View accessible role="img" aria-label={label} style={[box, styles.stage]}>
       <Svg {...box}>
@@ -50,13 +57,7 @@ export function Stage({ kick, scene, focus, timeMs, liveFrame, label }: StagePro
           <LivePath key={part} moment={moment} part={part} fill={colors[part]} />
         ))}
       </Svg>
-      {correction?.leg && (
-        <CorrectionLayer frame={liveFrame} shownAt={correction.frame}>
-          <Svg {...box}>
-            <CorrectedLeg leg={correction.leg} size={track.bodies[0].size} />
-          </Svg>
-        </CorrectionLayer>
-      )}
+      {!correction?.inFront && correctedLeg}
       <Svg {...box} style={StyleSheet.absoluteFill}>
         <LivePath
           moment={moment}
@@ -71,6 +72,7 @@ export function Stage({ kick, scene, focus, timeMs, liveFrame, label }: StagePro
         ))}
         {scene.ghost && <LivePath moment={moment} part="ghost" fill={palette.compare} fillOpacity={0.45} />}
       </Svg>
+      {correction?.inFront && correctedLeg}
       {focus && correction && (
         <CorrectionLayer testID="correction" frame={liveFrame} shownAt={correction.frame}>
           <CorrectionMarks scene={scene} correction={correction} words={correctionLabel(kick, focus)} />

@@ -7,11 +7,10 @@ import { FONT, RADIUS, TYPE, usePalette } from '@/theme';
 
 import { keyMoments } from '../../domain/keyMoments';
 import type { Scene, ShownKick, Track } from '../../domain/replay.types';
-import { spreadLabels } from '../../domain/spreadLabels';
 
 export const CURVE_HEIGHT = 48;
-export const LABELS_HEIGHT = 18;
-const LABEL_WIDTH = 50;
+const LABELS_HEIGHT = 18;
+
 const PADDING_PX = 7;
 
 interface KneeCurveProps {
@@ -19,12 +18,21 @@ interface KneeCurveProps {
   scene: Scene;
   width: number;
   xOf(tMs: number): number;
+  /** Where each key frame's name goes. */
+  labelXs: number[];
   /** Marks how soon after the peak the recoil should come. */
   showsSnapTarget: boolean;
 }
 
 /** The knee's angle over time, straight at the top, with the strike and the return shaded. */
-export function KneeCurve({ kick, scene: { track, ghost }, width, xOf, showsSnapTarget }: KneeCurveProps) {
+export function KneeCurve({
+  kick,
+  scene: { track, ghost },
+  width,
+  xOf,
+  labelXs,
+  showsSnapTarget,
+}: KneeCurveProps) {
   const palette = usePalette();
   const lowestDeg = Math.min(...track.kneeDeg, ...(ghost?.kneeDeg ?? []));
   const yOf = scaleLinear([lowestDeg, 180], [CURVE_HEIGHT - PADDING_PX, PADDING_PX]);
@@ -33,7 +41,7 @@ export function KneeCurve({ kick, scene: { track, ghost }, width, xOf, showsSnap
   const moments = keyMoments(kick);
   const xs = moments.map(({ frame }) => xOf(track.timesMs[frame]));
   const [chamberX, peakX, recoilX] = xs;
-  const labelXs = spreadLabels(xs, LABEL_WIDTH, width);
+
   const snapX = xOf(track.timesMs[kick.peakFrame] + TARGETS.snapMs.best);
   return (
     <Svg width={width} height={CURVE_HEIGHT + LABELS_HEIGHT}>

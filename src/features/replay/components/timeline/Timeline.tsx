@@ -5,13 +5,16 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { FONT, RADIUS, SPACE, TYPE, usePalette } from '@/theme';
 
 import { frameCaptions } from '../../domain/frameCaptions';
+import { keyMoments } from '../../domain/keyMoments';
 import type { Scene, ShownKick } from '../../domain/replay.types';
+import { spreadLabels } from '../../domain/spreadLabels';
 import type { Playback } from '../../hooks/usePlayback';
 import { useScrubGesture } from '../../hooks/useScrubGesture';
 import { LiveText } from '../LiveText';
 import { CURVE_HEIGHT, KneeCurve } from './KneeCurve';
 
 const INSET_PX = 10;
+const LABEL_WIDTH = 54;
 const KNOB_PX = 14;
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -30,7 +33,22 @@ export function Timeline({ kick, scene, playback, liveFrame, showsSnapTarget }: 
   const { timesMs, kneeDeg } = scene.track;
   const { width } = scene.box;
   const pxPerMs = (width - 2 * INSET_PX) / timesMs[timesMs.length - 1];
-  const gesture = useScrubGesture(playback, timesMs, INSET_PX, pxPerMs);
+  const xOf = (tMs: number) => INSET_PX + tMs * pxPerMs;
+  const keyFrames = keyMoments(kick).map((moment) => moment.frame);
+  const labelXs = spreadLabels(
+    keyFrames.map((key) => xOf(timesMs[key])),
+    LABEL_WIDTH,
+    width,
+  );
+  const gesture = useScrubGesture(playback, {
+    timesMs,
+    startX: INSET_PX,
+    pxPerMs,
+    keyFrames,
+    labelXs,
+    labelWidth: LABEL_WIDTH,
+    labelsY: CURVE_HEIGHT,
+  });
   const following = useAnimatedStyle(() => ({ transform: [{ translateX: timeMs.get() * pxPerMs }] }));
   const captions = frameCaptions(kick, scene.track);
   const { position, phase } = captions[frame];
@@ -70,7 +88,8 @@ export function Timeline({ kick, scene, playback, liveFrame, showsSnapTarget }: 
             kick={kick}
             scene={scene}
             width={width}
-            xOf={(tMs) => INSET_PX + tMs * pxPerMs}
+            xOf={xOf}
+            labelXs={labelXs}
             showsSnapTarget={showsSnapTarget}
           />
           <Animated.View style={[styles.playhead, following]}>

@@ -14,6 +14,7 @@ const SOLE_DEPTH = 0.012;
 /** Frames the whole kick once, with its corrections and its ghost. */
 export function buildScene(footage: Footage, rival: Footage | null, box: Box): Scene {
   const { peakFrame, side } = footage.kick;
+  const { frames, slide } = footage.clip;
   const track = toTrack(footage);
   const ghost = rival && alignGhost(toTrack(rival), rival.kick.peakFrame, track, peakFrame);
   const corrections = correctionsOf(footage, track);
@@ -30,12 +31,13 @@ export function buildScene(footage: Footage, rival: Footage | null, box: Box): S
     ...from,
     bodies: from.bodies.map((body) => placeBody(body, placement)),
   });
-  const placeCorrection = ({ frame, joint, leg, arrow }: Correction) => ({
-    frame,
+  const placeCorrection = ({ joint, leg, arrow, ...rest }: Correction) => ({
+    ...rest,
     joint: place(joint),
     leg: leg && leg.map(place),
     arrow: arrow && arrow.map(place),
   });
+  const slid = (frame: number) => frames[frame].points[slide.point].x;
   const { sole, facing } = stanceOf(track.bodies[peakFrame]);
   return {
     box,
@@ -46,6 +48,7 @@ export function buildScene(footage: Footage, rival: Footage | null, box: Box): S
     ) as Scene['corrections'],
     floorY: place({ x: sole.x, y: sole.y + SOLE_DEPTH * track.bodies[peakFrame].size }).y,
     facing,
-    kicksWithNearLeg: nearSideOf(footage.clip.frames[peakFrame].points) === side,
+    slideDirection: slid(slide.toFrame) < slid(slide.fromFrame) ? -1 : 1,
+    kicksWithNearLeg: nearSideOf(frames[peakFrame].points) === side,
   };
 }

@@ -13,14 +13,12 @@ export function correctionLabelSpot(
   const { frame, joint, leg, arrow } = correction;
   const body = track.bodies[frame];
   const along = (joints: Point[], thickness: number) =>
-    joints
-      .slice(1)
-      .flatMap((end, i) =>
-        [0, 0.33, 0.67, 1].map((share) => ({
-          ...between(joints[i], end, share),
-          radius: thickness * body.size + 2,
-        })),
-      );
+    joints.slice(1).flatMap((end, i) =>
+      [0, 0.33, 0.67, 1].map((share) => ({
+        ...between(joints[i], end, share),
+        radius: thickness * body.size + 2,
+      })),
+    );
   const obstacles = [
     ...along([body.head, body.nearArm[0], body.supportLeg[0], body.kickingLeg[0], body.farArm[0]], 0.065),
     ...[body.nearArm, body.farArm].flatMap((arm) => along(arm, 0.05)),

@@ -10,6 +10,7 @@ import { stanceOf } from './stanceOf';
 const SLIDE_SHARES = [0, 0.5, 1, 1, 1];
 /** In body heights. A shorter move has no room for an arrow. */
 const SHORTEST_ARROW = 0.13;
+const THIGH_RADIUS = 0.055;
 
 const shift = (point: Point, from: Point, to: Point, share = 1) =>
   placePoint(point, { scale: 1, x: share * (to.x - from.x), y: share * (to.y - from.y) });
@@ -30,7 +31,18 @@ export function correctionsOf({ kick, clip }: Footage, { bodies }: Track): Recor
   const atKnee = (metric: Metric, frame: number, correct: (leg: Point[]) => Point[]): Correction => {
     const real = bodies[frame].kickingLeg;
     const leg = subscores[metric] < 100 ? correct(real) : null;
-    return { frame, joint: real[1], leg, arrow: leg && swingArrow(real, leg, size) };
+    if (!leg) return { frame, joint: real[1], leg, arrow: null };
+    const inFront = [0.25, 0.5, 0.75].some(
+      (share) => gap(between(real[0], real[1], share), leg[2]) < THIGH_RADIUS * size,
+    );
+    return {
+      frame,
+      joint: real[1],
+      leg,
+      shinOnly: metric !== 'snap',
+      inFront,
+      arrow: swingArrow(real, leg, size),
+    };
   };
 
   const pelvis = between(kickingLeg[0], supportLeg[0], 0.5);

@@ -5,7 +5,7 @@ import type { ShownKick } from '../replay.types';
 function describeSnap({ measures: { snapMs }, fullRecoil }: ShownKick): string {
   if (snapMs === null) return 'No full recoil: the knee never bent back';
   const time = `${Math.round(snapMs)} ms`;
-  return fullRecoil ? `Leg came back in ${time}` : `No full recoil: on pace for ${time}`;
+  return fullRecoil ? `Came back in ${time}` : `No full recoil: on pace for ${time}`;
 }
 
 /** What the body did and what earns 100, in words: "Knee folded to 78°" and "45°". */
