@@ -1,7 +1,16 @@
 import { useIsFocused } from 'expo-router';
 import { Activity, type ReactNode } from 'react';
 
-/** A covered screen has no height in the browser, and a list with no height mounts every row and loses its place. */
+import { FixedPalette, usePalette } from '@/theme';
+
+/**
+ * A covered screen has no height in the browser, and a list with no height mounts every row and loses its place.
+ * What is hidden hears no events, so it is handed the palette: it would miss a switch to dark mode.
+ */
 export function WhileFocused({ children }: { children: ReactNode }) {
-  return <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>{children}</Activity>;
+  return (
+    <FixedPalette value={usePalette()}>
+      <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>{children}</Activity>
+    </FixedPalette>
+  );
 }
