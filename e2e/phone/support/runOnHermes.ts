@@ -41,7 +41,7 @@ export function runOnHermes<Result>(script: string, expression: string, { optimi
   const program = `${script};\nprint(JSON.stringify(${expression}));`;
   const newHermes = process.env.HERMES;
   const { status, stdout, stderr, error } = spawnSync(
-    HERMES ?? OLD_HERMES,
+    newHermes ?? OLD_HERMES,
     ['-w', optimised ? '-O' : '-O0', '-'],
     {
       input: newHermes ? program : lower(program),
