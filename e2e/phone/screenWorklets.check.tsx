@@ -5,12 +5,19 @@ import { isSharedValue } from 'react-native-reanimated';
 
 import { scriptedOutputs } from '@/features/camera/testing/scriptedOutputs';
 import { film, phone } from '@/features/camera/testing/standInPhone';
+import { SampleReplay } from '@/features/replay/components/SampleReplay';
 import { Pager } from '@/features/tutorial/components/Pager';
 
 import { copyToRuntime } from './support/copyToRuntime';
 import { rounded } from './support/rounded';
 import { runOnHermes } from './support/runOnHermes';
 import { renderStage } from './testing/renderStage';
+
+jest.mock('expo-router', () => ({ Stack: { Screen: () => null } }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
 
 const SHARED_VALUES = `function sharedValue(value) {
   return { value, get() { return this.value; }, set(next) { this.value = typeof next === 'function' ? next(this.value) : next; } };
@@ -72,4 +79,19 @@ test("the tutorial's swipe turns the page on Hermes", async () => {
   await render(<Pager pages={[null, null, null]} index={0} onChange={() => {}} />);
   await layOut();
   expect(await expectSameOnHermes()).toContainEqual(expect.objectContaining({ scheduled: [[1]] }));
+});
+
+test('Replay draws, scrubs and plays the same on Hermes, with a ghost', async () => {
+  await render(<SampleReplay />);
+  await fireEvent.press(screen.getByRole('button', { name: /^Compare with/ }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Play' }));
+  const results = await expectSameOnHermes();
+  const drawn = expect.stringMatching(/^M.{50,}/);
+  expect(results.map(({ returned }) => returned?.paths)).toContainEqual(
+    expect.objectContaining({ kickingLeg: drawn, ghost: drawn }),
+  );
+  // The scrubber tells React its frame, and playing tells it of the end.
+  expect(results.flatMap(({ scheduled }) => scheduled)).toEqual(
+    expect.arrayContaining([[expect.any(Number)], []]),
+  );
 });

@@ -2,7 +2,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 const FRAME = { timestamp: 1016, timeSincePreviousFrame: 16, timeSinceFirstFrame: 16 };
-const TOUCH = { x: 120, y: 20, translationX: -150, translationY: 0, changeX: -10, velocityX: -300 };
+const mockTouch = { x: 120, y: 20, translationX: -150, translationY: 0, changeX: -10, velocityX: -300 };
 
 /** The arguments with which each hook calls its worklets. */
 const mockHooks = {
@@ -12,7 +12,6 @@ const mockHooks = {
   useAnimatedReaction: [[], [1, 0]],
   useFrameCallback: [[FRAME]],
 };
-const mockTouch = TOUCH;
 
 /** The latest worklet made from each piece of code, and its arguments. Anything that is no worklet has no hash. */
 const mockSeen = new Map();
@@ -40,8 +39,9 @@ jest.mock('react-native-reanimated', () => {
       return actual[name](...given);
     },
   ]);
-  function finishAtOnce(target) {
+  function finishAtOnce(target, _config, onEnd) {
     'worklet';
+    if (onEnd) mockSee(onEnd, [true]);
     return target;
   }
   return { __esModule: true, ...actual, ...Object.fromEntries(watched), withTiming: finishAtOnce };
