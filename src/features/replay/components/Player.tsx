@@ -34,16 +34,15 @@ export function Player({ kick, scene, playback, focus, ghost }: PlayerProps) {
   return (
     <>
       <View style={[styles.card, { borderColor: palette.border }]}>
-        <View style={{ backgroundColor: palette.element }}>
-          <Stage
-            kick={kick}
-            scene={scene}
-            focus={focus}
-            timeMs={timeMs}
-            liveFrame={liveFrame}
-            label={describeStage(kick, focus, ghost)}
-          />
-        </View>
+        <Stage
+          kick={kick}
+          scene={scene}
+          focus={focus}
+          timeMs={timeMs}
+          liveFrame={liveFrame}
+          label={describeStage(kick, focus, ghost)}
+        />
+
         <View style={styles.caption}>
           {focus ? (
             <MetricCard

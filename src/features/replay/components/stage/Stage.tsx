@@ -40,47 +40,47 @@ export function Stage({ kick, scene, focus, timeMs, liveFrame, label }: StagePro
     </CorrectionLayer>
   );
   return (
-    <View accessible role="img" aria-label={label} style={[box, styles.stage]}>
-      <Svg {...box}>
-        <Rect y={floorY} width={box.width} height={box.height} fill={palette.border} opacity={0.6} />
-        <Line x2={box.width} y1={floorY} y2={floorY} stroke={palette.outline} />
-        <LivePath
-          moment={moment}
-          part="trail"
-          fill="none"
-          stroke={palette.brand}
-          strokeOpacity={0.35}
-          strokeWidth={2}
-          strokeLinejoin="round"
-        />
-        {(['farArm', 'supportLeg', 'trunk'] as const).map((part) => (
-          <LivePath key={part} moment={moment} part={part} fill={colors[part]} />
-        ))}
-      </Svg>
-      {!correction?.inFront && correctedLeg}
-      <Svg {...box} style={StyleSheet.absoluteFill}>
-        <LivePath
-          moment={moment}
-          part="arc"
-          fill={palette.brand}
-          fillOpacity={0.15}
-          stroke={palette.brand}
-          strokeWidth={1.5}
-        />
-        {(['kickingLeg', 'nearArm'] as const).map((part) => (
-          <LivePath key={part} moment={moment} part={part} fill={colors[part]} />
-        ))}
-        {scene.ghost && <LivePath moment={moment} part="ghost" fill={palette.compare} fillOpacity={0.45} />}
-      </Svg>
-      {correction?.inFront && correctedLeg}
-      {focus && correction && (
-        <CorrectionLayer testID="correction" frame={liveFrame} shownAt={correction.frame}>
-          <CorrectionMarks scene={scene} correction={correction} words={correctionLabel(kick, focus)} />
-        </CorrectionLayer>
-      )}
+    <View style={{ backgroundColor: palette.element }}>
+      <View accessible role="img" aria-label={label} style={box}>
+        <Svg {...box}>
+          <Rect y={floorY} width={box.width} height={box.height} fill={palette.border} opacity={0.6} />
+          <Line x2={box.width} y1={floorY} y2={floorY} stroke={palette.outline} />
+          <LivePath
+            moment={moment}
+            part="trail"
+            fill="none"
+            stroke={palette.brand}
+            strokeOpacity={0.35}
+            strokeWidth={2}
+            strokeLinejoin="round"
+          />
+          {(['farArm', 'supportLeg', 'trunk'] as const).map((part) => (
+            <LivePath key={part} moment={moment} part={part} fill={colors[part]} />
+          ))}
+        </Svg>
+        {!correction?.inFront && correctedLeg}
+        <Svg {...box} style={StyleSheet.absoluteFill}>
+          <LivePath
+            moment={moment}
+            part="arc"
+            fill={palette.brand}
+            fillOpacity={0.15}
+            stroke={palette.brand}
+            strokeWidth={1.5}
+          />
+          {(['kickingLeg', 'nearArm'] as const).map((part) => (
+            <LivePath key={part} moment={moment} part={part} fill={colors[part]} />
+          ))}
+          {scene.ghost && <LivePath moment={moment} part="ghost" fill={palette.compare} fillOpacity={0.45} />}
+        </Svg>
+        {correction?.inFront && correctedLeg}
+        {focus && correction && (
+          <CorrectionLayer testID="correction" frame={liveFrame} shownAt={correction.frame}>
+            <CorrectionMarks scene={scene} correction={correction} words={correctionLabel(kick, focus)} />
+          </CorrectionLayer>
+        )}
+      </View>
       <KneeNumber kneeDeg={track.kneeDeg} frame={liveFrame} moment={moment} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({ stage: { overflow: 'hidden', pointerEvents: 'none' } });

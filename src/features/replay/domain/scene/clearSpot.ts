@@ -5,8 +5,8 @@ export interface Obstacle extends Point {
   radius: number;
 }
 
-const DIRECTIONS = 24;
-const DISTANCES_PX = [24, 36, 48, 62, 78, 96, 120];
+const DIRECTIONS = 16;
+const DISTANCES_PX = [28, 42, 58, 74, 92, 120];
 /** A pixel of overlap is worse than this many pixels of distance. */
 const OVERLAP_COST = 12;
 
@@ -14,13 +14,7 @@ const OVERLAP_COST = 12;
 export function clearSpot(anchor: Point, label: Box, obstacles: Obstacle[], box: Box): Point {
   const [halfWidth, halfHeight] = [label.width / 2, label.height / 2];
   const clearance = (spot: Point, { x, y }: Point) =>
-    gap(
-      { x, y },
-      {
-        x: clamp(x, spot.x - halfWidth, spot.x + halfWidth),
-        y: clamp(y, spot.y - halfHeight, spot.y + halfHeight),
-      },
-    );
+    Math.hypot(Math.max(0, Math.abs(x - spot.x) - halfWidth), Math.max(0, Math.abs(y - spot.y) - halfHeight));
   const candidates = DISTANCES_PX.flatMap((distance) =>
     Array.from({ length: DIRECTIONS }, (_, i) => {
       const { x, y } = polar(anchor, (2 * Math.PI * i) / DIRECTIONS, distance);
