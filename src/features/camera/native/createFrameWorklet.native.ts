@@ -49,6 +49,7 @@ export function createFrameWorklet({ models, isIos, onPose, onFailure }: FrameWo
       while (step.model !== null) step = nextStep(tracker, step, models[step.model].runSync(step.inputs));
       scheduleOnRN(onPose, step.frame, picture.width / picture.height);
     } catch (error) {
+      // VisionCamera logs what is thrown.
       scheduleOnRN(onFailure);
       throw error;
     } finally {

@@ -50,9 +50,11 @@ function colourAtMark([pixels, geometry, colours]) {
 
 // First, because models that have loaded are kept.
 test('a model that cannot be loaded is reported, and tried again in the next session', async () => {
+  const log = jest.spyOn(console, 'error').mockImplementationOnce(() => {});
   phone.loadModel = () => Promise.reject(new Error('no space left'));
   const failed = await openCamera('android');
   expect(failed.status()).toBe('modelFailed');
+  expect(log).toHaveBeenCalledWith(new Error('no space left'));
   await failed.unmount();
 
   phone.loadModel = loadModel;

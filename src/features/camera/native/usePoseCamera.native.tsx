@@ -27,9 +27,13 @@ export function usePoseCamera(facing: CameraFacing): PoseCamera {
       setTracking('running');
       feed.publish(frame, aspect);
     };
-    loadPhoneModels().then((models) => {
-      setOnFrame(() => createFrameWorklet({ models, isIos, onPose, onFailure }));
-    }, onFailure);
+    loadPhoneModels().then(
+      (models) => setOnFrame(() => createFrameWorklet({ models, isIos, onPose, onFailure })),
+      (cause: unknown) => {
+        console.error(cause);
+        onFailure();
+      },
+    );
   }, [feed, isIos]);
 
   useEffect(() => {
