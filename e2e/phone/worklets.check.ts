@@ -31,6 +31,7 @@ test('no worklet of the app names anything that its runtime lacks', () => {
 test.each([
   ['unmarkedHelper', 'double is not a worklet'],
   ['unmarkedImport', 'scaleLinear is not a worklet'],
+  ['gestureCallback', 'report is not a worklet'],
   ['helperBelow', 'double is defined below the worklet'],
   ['constantAsDefault', "SCALE is not defined on the worklet's runtime"],
   ['keptLoopVariable', 'a function keeps i, which all turns of its loop share on Hermes'],

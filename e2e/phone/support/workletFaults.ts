@@ -1,5 +1,6 @@
 import type { NodePath, types } from '@babel/core';
 
+import { staysOnJs } from './staysOnJs';
 import { parseProgram, readWorkletCode } from './workletCode';
 
 /** Gives the exports of a module that the checked file imports. */
@@ -70,7 +71,7 @@ export function workletFaults(compiled: string, load: Load): { name: string; fau
         if (isDefinedTooLate(value)) faults.push(`${name} is defined below the worklet`);
         if (usedHere.has(name) && reachesPlainFunction(value, load)) faults.push(`${name} is not a worklet`);
       }
-      worklets.push({ name: /\w+(?=\()/.exec(code)![0], faults });
+      worklets.push({ name: /\w+(?=\()/.exec(code)![0], faults: staysOnJs(object.parentPath) ? [] : faults });
     },
   });
   return worklets;
