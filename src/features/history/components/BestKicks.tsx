@@ -1,3 +1,4 @@
+import Play from 'lucide-react-native/icons/play';
 import { StyleSheet, View } from 'react-native';
 
 import type { Bests } from '@/features/journal';
@@ -5,9 +6,9 @@ import { KICK_NAMES, KICK_TYPES, SHORT_KICK_NAMES } from '@/features/kick';
 import { Section } from '@/shared/ui/Section';
 import { Tappable } from '@/shared/ui/Tappable';
 import { Typography } from '@/shared/ui/Typography';
-import { RADIUS, SIZE, SPACE, usePalette } from '@/theme';
+import { openReplay } from '@/shared/utils/openReplay';
+import { RADIUS, SIZE, SPACE, TYPE, usePalette } from '@/theme';
 
-import { openReplay } from './openReplay';
 import { PeakPose } from './PeakPose';
 
 const POSE_SIZE = 44;
@@ -21,10 +22,15 @@ export function BestKicks({ bests }: { bests: Bests }) {
           const best = bests[kickType];
           const content = (
             <>
-              <Typography variant="caption" color="secondary">
-                {SHORT_KICK_NAMES[kickType]}
-              </Typography>
-              <View style={styles.result}>
+              <View style={styles.line}>
+                <Typography variant="caption" color="secondary">
+                  {SHORT_KICK_NAMES[kickType]}
+                </Typography>
+                {best && (
+                  <Play size={TYPE.caption.fontSize} color={palette.brand} fill={palette.brand} aria-hidden />
+                )}
+              </View>
+              <View style={[styles.line, styles.result]}>
                 <Typography variant="figure" color={best ? 'text' : 'secondary'}>
                   {best?.score ?? '—'}
                 </Typography>
@@ -55,10 +61,6 @@ export function BestKicks({ bests }: { bests: Bests }) {
 const styles = StyleSheet.create({
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   card: { flexGrow: 1, minWidth: 2 * SIZE.touch, borderRadius: RADIUS.card, padding: SPACE.sm },
-  result: {
-    minHeight: POSE_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  result: { minHeight: POSE_SIZE },
 });

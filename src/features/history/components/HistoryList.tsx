@@ -1,4 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import type { Session } from '@/features/journal';
@@ -18,6 +19,9 @@ import { Overview } from './Overview';
 
 /** Rows change only below the finger. Holding the first row still instead would move the filters from under it. */
 const NO_ANCHORING = { disabled: true };
+
+/** Three rows each way. In the browser the default is twice that, and every filter change redraws them all. */
+const DRAW_DISTANCE_PX = 250;
 
 const STICKY = { useNativeDriver: Platform.OS !== 'web' };
 
@@ -42,7 +46,8 @@ export function HistoryList({ sessions }: { sessions: readonly Session[] }) {
   const openIds = useHistoryStore((state) => state.openIds);
   const items = historyItems(sessions, filters, openIds);
   const weekIndices = items.flatMap((item, i) => (item.type === 'week' ? i : []));
-  const { listRef, start, onScroll, farDown, showTop, showSession } = useListPlace(items);
+  const { listRef, start, showTop, showSession } = useListPlace(items);
+  const [weekIsStuck, setWeekIsStuck] = useState(false);
   return (
     <View style={styles.fill}>
       <FlashList
@@ -57,12 +62,13 @@ export function HistoryList({ sessions }: { sessions: readonly Session[] }) {
         maintainVisibleContentPosition={NO_ANCHORING}
         initialScrollIndex={start?.index}
         initialScrollIndexParams={{ viewOffset: start?.offsetPx }}
-        onScroll={onScroll}
+        onChangeStickyIndex={(index) => setWeekIsStuck(index >= 0)}
+        drawDistance={DRAW_DISTANCE_PX}
         ListHeaderComponent={<Overview sessions={sessions} onPick={showSession} />}
         ListEmptyComponent={NoMatches}
         contentContainerStyle={styles.content}
       />
-      {farDown && <BackToTop onPress={showTop} />}
+      {weekIsStuck && items.length > 0 && <BackToTop onPress={showTop} />}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import type { Filters, SessionPoint, TrendView } from '../domain/history.types';
 
 /** The top of the view, from the top of an item. Items are measured as they come, so a bare offset would drift. */
 interface Place {
-  index: number;
+  key: string;
   offsetPx: number;
 }
 
@@ -61,4 +61,4 @@ export function pickPoint(point: SessionPoint): void {
 }
 
 export const savedPlace = () => useHistoryStore.getState().place;
-export const savePlace = (place: Place) => update({ place });
+export const savePlace = (place: Place | null) => update({ place });

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Tappable } from '@/shared/ui/Tappable';
 import { Typography } from '@/shared/ui/Typography';
 import { formatTime } from '@/shared/utils/dates';
+import { openReplay } from '@/shared/utils/openReplay';
 import { SIZE, SPACE, usePalette } from '@/theme';
 
 import type { KickItem } from '../../domain/history.types';
 import { Column } from '../Column';
-import { openReplay } from '../openReplay';
 import { PeakPose } from '../PeakPose';
 import { CARD } from './cardStyles';
 

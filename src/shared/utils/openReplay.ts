@@ -1,7 +1,5 @@
 import { router } from 'expo-router';
 
-import type { Kick } from '@/features/journal';
-
-export function openReplay(kick: Kick): void {
+export function openReplay(kick: { id: string }): void {
   router.push({ pathname: '/replay/[kickId]', params: { kickId: kick.id } });
 }
