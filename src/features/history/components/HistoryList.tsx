@@ -46,7 +46,7 @@ export function HistoryList({ sessions }: { sessions: readonly Session[] }) {
   const openIds = useHistoryStore((state) => state.openIds);
   const items = historyItems(sessions, filters, openIds);
   const weekIndices = items.flatMap((item, i) => (item.type === 'week' ? i : []));
-  const { listRef, start, showTop, showSession } = useListPlace(items);
+  const { listRef, start, savePlace, showTop, showList, showSession } = useListPlace(items);
   const [weekIsStuck, setWeekIsStuck] = useState(false);
   return (
     <View style={styles.fill}>
@@ -63,8 +63,9 @@ export function HistoryList({ sessions }: { sessions: readonly Session[] }) {
         initialScrollIndex={start?.index}
         initialScrollIndexParams={{ viewOffset: start?.offsetPx }}
         onChangeStickyIndex={(index) => setWeekIsStuck(index >= 0)}
+        onScroll={savePlace}
         drawDistance={DRAW_DISTANCE_PX}
-        ListHeaderComponent={<Overview sessions={sessions} onPick={showSession} />}
+        ListHeaderComponent={<Overview sessions={sessions} onPick={showSession} onShowList={showList} />}
         ListEmptyComponent={NoMatches}
         contentContainerStyle={styles.content}
       />

@@ -1,6 +1,8 @@
-import { StyleSheet } from 'react-native';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { StyleSheet, View } from 'react-native';
 
 import { bestsOf, type Session } from '@/features/journal';
+import { Button } from '@/shared/ui/Button';
 import { ScreenHeader } from '@/shared/ui/ScreenHeader';
 import { StorageNotice } from '@/shared/ui/StorageNotice';
 import { sum } from '@/shared/utils/numbers';
@@ -16,18 +18,30 @@ import { TrendPanel } from './trend/TrendPanel';
 interface OverviewProps {
   sessions: readonly Session[];
   onPick(point: SessionPoint): void;
+  onShowList(): void;
 }
 
 /** Everything above the first week. */
-export function Overview({ sessions, onPick }: OverviewProps) {
+export function Overview({ sessions, onPick, onShowList }: OverviewProps) {
   const kickCount = sum(sessions.map((session) => session.kicks.length));
   return (
     <Column style={styles.overview}>
-      <ScreenHeader
-        eyebrow="Your progress"
-        title="History"
-        subtitle={`${counted(kickCount, 'kick')} in ${counted(sessions.length, 'session')}`}
-      />
+      <View style={styles.top}>
+        {' '}
+        <ScreenHeader
+          eyebrow="Your progress"
+          title="History"
+          subtitle={`${counted(kickCount, 'kick')} in ${counted(sessions.length, 'session')}`}
+        />
+        <Button
+          kind="quiet"
+          icon={ArrowDown}
+          label="Sessions"
+          aria-label="Go to the sessions"
+          onPress={onShowList}
+          style={styles.jump}
+        />
+      </View>
       <StorageNotice />
       <TrendPanel sessions={sessions} onPick={onPick} />
       <BestKicks bests={bestsOf(sessions)} />
@@ -38,4 +52,6 @@ export function Overview({ sessions, onPick }: OverviewProps) {
 
 const styles = StyleSheet.create({
   overview: { paddingTop: SPACE.md, paddingBottom: SPACE.sm, gap: SPACE.md },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  jump: { paddingHorizontal: 0, gap: SPACE.xs },
 });

@@ -1,10 +1,11 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { HistoryItem, SessionPoint } from '../domain/history.types';
-import { pickPoint, savedPlace, savePlace } from '../store/history.store';
+import { pickPoint } from '../store/history.store';
+import { placeStore } from '../store/place.store';
 
-/** Where a session comes to rest, as a share of the view: clear of the sticky week, with room to open. */
+/** Where a row comes to rest, as a share of the view: with room above it for its week or the filters. */
 const RESTING_SHARE = 0.25;
 
 function placeIn(list: FlashListRef<HistoryItem>) {
@@ -17,11 +18,11 @@ function placeIn(list: FlashListRef<HistoryItem>) {
     : null;
 }
 
-/** Keeps the list's place across a remount, and moves it to a session or back to the top. */
+/** Keeps the list's place across a remount, and moves it to a session, to the first week or to the top. */
 export function useListPlace(items: readonly HistoryItem[]) {
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
   const [start] = useState(() => {
-    const place = savedPlace();
+    const place = placeStore.getState();
     const index = items.findIndex((item) => item.key === place?.key);
     return place && index >= 0 ? { index, offsetPx: place.offsetPx } : null;
   });
@@ -35,15 +36,16 @@ export function useListPlace(items: readonly HistoryItem[]) {
     void listRef.current?.scrollToIndex({ index, viewPosition: RESTING_SHARE, animated: true });
   }, [items]);
 
-  useLayoutEffect(() => {
-    const list = listRef.current;
-    return () => savePlace(list && placeIn(list));
-  }, []);
-
   return {
     listRef,
     start,
+    savePlace: () => placeStore.setState(listRef.current && placeIn(listRef.current), true),
     showTop: () => listRef.current?.scrollToTop(),
+    showList() {
+      const list = listRef.current;
+      const offset = list ? list.getFirstItemOffset() - RESTING_SHARE * list.getWindowSize().height : 0;
+      list?.scrollToOffset({ offset, animated: true });
+    },
     showSession(point: SessionPoint) {
       soughtId.current = point.session.id;
       pickPoint(point);

@@ -1,16 +1,15 @@
 import { useIsFocused } from 'expo-router';
 import { Activity, type ReactNode } from 'react';
-
-import { FixedPalette, usePalette } from '@/theme';
+import { useColorScheme } from 'react-native';
 
 /**
  * A covered screen has no height in the browser, and a list with no height mounts every row and loses its place.
- * What is hidden hears no events, so it is handed the palette: it would miss a switch to dark mode.
+ * What is hidden hears no events and would miss a switch to dark mode, so that switch mounts it afresh.
  */
 export function WhileFocused({ children }: { children: ReactNode }) {
   return (
-    <FixedPalette value={usePalette()}>
-      <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>{children}</Activity>
-    </FixedPalette>
+    <Activity key={useColorScheme()} mode={useIsFocused() ? 'visible' : 'hidden'}>
+      {children}
+    </Activity>
   );
 }

@@ -4,12 +4,6 @@ import { vault } from '@/infrastructure/storage/vault';
 
 import type { Filters, SessionPoint, TrendView } from '../domain/history.types';
 
-/** The top of the view, from the top of an item. Items are measured as they come, so a bare offset would drift. */
-interface Place {
-  key: string;
-  offsetPx: number;
-}
-
 interface HistoryState {
   filters: Filters;
   openIds: ReadonlySet<string>;
@@ -17,7 +11,6 @@ interface HistoryState {
   trend: Partial<TrendView>;
   /** The chart's point that was last tapped. */
   picked: SessionPoint | null;
-  place: Place | null;
 }
 
 /** Outlives the screen, which a phone remounts whenever a tab is shown or hidden. */
@@ -26,7 +19,6 @@ export const useHistoryStore = create<HistoryState>(() => ({
   openIds: new Set(),
   trend: {},
   picked: null,
-  place: null,
 }));
 
 const update = useHistoryStore.setState;
@@ -37,10 +29,10 @@ export function changeTrend(change: Partial<TrendView>): void {
   update(({ trend }) => ({ trend: { ...trend, ...change }, picked: null }));
 }
 
-/** The chart follows a kick type that is chosen for the list. */
+/** The chart follows the list's kick type, and goes back to its usual one when the list shows them all. */
 export function changeFilters(change: Partial<Filters>): void {
   update(({ filters }) => ({ filters: { ...filters, ...change }, picked: null }));
-  if (change.kickType) changeTrend({ kickType: change.kickType });
+  if (change.kickType !== undefined) changeTrend({ kickType: change.kickType ?? undefined });
 }
 
 export function toggleSession(sessionId: string): void {
@@ -59,6 +51,3 @@ export function pickPoint(point: SessionPoint): void {
     },
   }));
 }
-
-export const savedPlace = () => useHistoryStore.getState().place;
-export const savePlace = (place: Place | null) => update({ place });

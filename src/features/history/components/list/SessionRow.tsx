@@ -49,13 +49,15 @@ export function SessionRow({ item: { session, kicks, average, open } }: { item: 
             <Typography variant="strong" style={styles.name}>
               {name}
             </Typography>
-            <Sparkline
-              scores={kicks.map((kick) => kick.score)}
-              width={SPARKLINE_WIDTH}
-              height={TYPE.strong.lineHeight}
-            />
-            <View style={open && styles.turned}>
-              <ChevronDown size={SIZE.icon} color={palette.outline} aria-hidden />
+            <View style={styles.marks}>
+              <Sparkline
+                scores={kicks.map((kick) => kick.score)}
+                width={SPARKLINE_WIDTH}
+                height={TYPE.strong.lineHeight}
+              />
+              <View style={open && styles.turned}>
+                <ChevronDown size={SIZE.icon} color={palette.outline} aria-hidden />
+              </View>
             </View>
           </View>
           <Typography variant="meta" color="secondary">
@@ -87,6 +89,7 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  marks: { flexDirection: 'row', gap: SPACE.sm },
   name: { flexGrow: 1 },
   turned: { transform: [{ rotate: '180deg' }] },
 });

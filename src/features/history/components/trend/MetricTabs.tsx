@@ -18,6 +18,7 @@ interface MetricTabsProps {
 /** The score and its five parts, each with its recent average and its change. The chosen one is charted. */
 export function MetricTabs({ trends, value, onChange }: MetricTabsProps) {
   const palette = usePalette();
+  const anyChange = TREND_METRICS.some((metric) => trends[metric]?.comparison?.change);
   return (
     <View
       role="radiogroup"
@@ -34,7 +35,11 @@ export function MetricTabs({ trends, value, onChange }: MetricTabsProps) {
             aria-checked={chosen}
             aria-label={describeTrend(TREND_METRIC_NAMES[metric], trend)}
             onPress={() => onChange(metric)}
-            style={[styles.tab, chosen && { borderColor: palette.brand, backgroundColor: palette.selected }]}
+            style={[
+              styles.tab,
+              !anyChange && styles.centred,
+              chosen && { borderColor: palette.brand, backgroundColor: palette.selected },
+            ]}
           >
             <Typography variant="caption" color={chosen ? 'brand' : 'secondary'}>
               {TREND_METRIC_NAMES[metric]}
@@ -61,4 +66,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     alignItems: 'center',
   },
+  centred: { justifyContent: 'center' },
 });

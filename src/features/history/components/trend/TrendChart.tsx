@@ -62,7 +62,7 @@ export function TrendChart({ title, report: { series, span }, onPick }: TrendCha
 
   return (
     <View onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width || undefined)}>
-      <ChartCaption title={title} series={plot.series} point={marked?.point} />
+      <ChartCaption title={title} series={sessionCount > 0 ? plot.series : []} point={marked?.point} />
       {sessionCount > 0 ? (
         <GestureDetector gesture={Gesture.Race(slide, tap)} touchAction="pan-y">
           <View
@@ -76,7 +76,10 @@ export function TrendChart({ title, report: { series, span }, onPick }: TrendCha
         </GestureDetector>
       ) : (
         <View style={[styles.empty, { minHeight: height, backgroundColor: palette.element }]}>
-          <Typography color="secondary">No sessions of this kick in this range.</Typography>
+          <Typography variant="label">No sessions of this kick in this range.</Typography>
+          <Typography variant="meta" color="secondary">
+            Pick another kick or a longer range.
+          </Typography>
         </View>
       )}
     </View>

@@ -26,9 +26,9 @@ interface TrendPanelProps {
 export function TrendPanel({ sessions, onPick }: TrendPanelProps) {
   const today = useToday();
   const chosen = useHistoryStore((state) => state.trend);
-  const view = { ...usualView(sessions, today), ...chosen };
-  const { kickType, range, metric, byLeg } = view;
-  const report = trendReport(sessions, view, today);
+  const usual = usualView(sessions, today);
+  const { kickType = usual.kickType, range = usual.range, metric = 'score', byLeg = false } = chosen;
+  const report = trendReport(sessions, { kickType, range, metric, byLeg }, today);
   return (
     <View style={styles.panel}>
       <Typography
