@@ -1,12 +1,14 @@
 import { drawStance, type KickType } from '@/features/kick';
-import { OTHER_SIDE, type PosePoint, type Side } from '@/features/pose';
+import { OTHER_SIDE, type PosePoint } from '@/features/pose';
 import type { Preferences } from '@/features/settings';
 
-export type StanceChoices = Pick<Preferences, 'leadSide' | 'cameraSide'>;
+type StanceChoices = Pick<Preferences, 'leadSide' | 'cameraSide'>;
 
 /** Of the picture's height. */
 const BODY_SIZE = 0.6;
 const FLOOR_Y = 0.8;
+/** Of its width. */
+const EDGE_MARGIN = 0.06;
 
 /** Where to stand in an unmirrored picture of this shape, with room left on the target's side. */
 export function stanceFor(
@@ -14,10 +16,10 @@ export function stanceFor(
   { leadSide, cameraSide }: StanceChoices,
   aspect: number,
 ): PosePoint[] {
-  const rearLeg: Side = OTHER_SIDE[leadSide];
-  return drawStance({
+  const points = drawStance({
     kickType,
-    side: rearLeg,
+    // The drawn kicker kicks with its rear leg.
+    side: OTHER_SIDE[leadSide],
     // Someone who shows the camera their left side faces the picture's left.
     direction: cameraSide,
     width: aspect,
@@ -25,4 +27,8 @@ export function stanceFor(
     bodySize: BODY_SIZE,
     floorY: FLOOR_Y,
   });
+  // A narrow picture has no room for both the stance and the whole kick.
+  const xs = points.map(({ x }) => x);
+  const shift = Math.max(0, EDGE_MARGIN - Math.min(...xs)) + Math.min(0, 1 - EDGE_MARGIN - Math.max(...xs));
+  return points.map((point) => ({ ...point, x: point.x + shift }));
 }

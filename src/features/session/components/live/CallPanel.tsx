@@ -30,5 +30,5 @@ export function CallPanel({ call, lastScore }: { call: Call | null; lastScore: S
 
 const styles = StyleSheet.create({
   bottom: { flex: 1, justifyContent: 'flex-end' },
-  panel: { paddingHorizontal: SPACE.sm, paddingVertical: SPACE.md, gap: SPACE.sm },
+  panel: { paddingVertical: SPACE.md, gap: SPACE.sm },
 });

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { averagesOf, type Session } from '@/features/journal';
-import { KICK_NAMES, METRIC_NAMES, METRICS } from '@/features/kick';
+import { METRIC_NAMES, METRICS, SHORT_KICK_NAMES } from '@/features/kick';
 import { ProgressBar } from '@/shared/ui/ProgressBar';
 import { Section } from '@/shared/ui/Section';
 import { Typography } from '@/shared/ui/Typography';
-import { formatDay, formatTime } from '@/shared/utils/dates';
+import { formatDay } from '@/shared/utils/dates';
 import { signed } from '@/shared/utils/wording';
 import { SPACE } from '@/theme';
 
@@ -13,12 +13,12 @@ import { SPACE } from '@/theme';
 export function SubscoreChanges({ session, previous }: { session: Session; previous?: Session }) {
   const now = averagesOf(session.kicks);
   const before = previous && averagesOf(previous.kicks);
-  const name = KICK_NAMES[session.kickType].toLowerCase();
+  const name = SHORT_KICK_NAMES[session.kickType].toLowerCase();
   return (
     <Section title="Subscores">
       <Typography variant="meta" color="secondary">
         {previous
-          ? `Against your last ${name} session, ${formatDay(previous.startedAt)} · ${formatTime(previous.startedAt)}.`
+          ? `Change since your last ${name} session, on ${formatDay(previous.startedAt)}.`
           : `Your first ${name} session. The next one is compared with it.`}
       </Typography>
       {METRICS.map((metric) => {

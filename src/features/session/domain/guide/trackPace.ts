@@ -6,14 +6,14 @@ import type { Pace } from './guide.types';
 /** Two rates, so that a device on the limit is not told one thing and then the other. */
 const TOO_SLOW_FPS = 7;
 const RECOVERED_FPS = 8;
-/** Enough that a model's slow first runs, or one stall, decide nothing. */
-const FRAMES_JUDGED = 16;
+/** Enough frames that a model's slow first runs, or one stall, decide nothing. */
+const FRAMES_JUDGED = { least: 8, most: 24 };
 
 /** Whether frames come too seldom to catch a kick. Only frames with a body count: they cost what a kick's will. */
 export function trackPace({ tooSlow, timesMs }: Pace, { tMs, points }: PoseFrame): Pace {
   if (points.length === 0) return { tooSlow, timesMs: [] };
-  const times = [...timesMs.filter((earlier) => earlier < tMs), tMs].slice(-FRAMES_JUDGED);
-  if (times.length < FRAMES_JUDGED) return { tooSlow, timesMs: times };
+  const times = [...timesMs.filter((earlier) => earlier < tMs), tMs].slice(-FRAMES_JUDGED.most);
+  if (times.length < FRAMES_JUDGED.least) return { tooSlow, timesMs: times };
   const fps = 1000 / median(times.slice(1).map((time, i) => time - times[i]));
   return { tooSlow: fps < (tooSlow ? RECOVERED_FPS : TOO_SLOW_FPS), timesMs: times };
 }
