@@ -1,3 +1,4 @@
+export { PeakPose } from './components/PeakPose';
 export { averagesOf, type Averages } from './domain/averagesOf';
 export { bestOfSession, bestsOf, betterKick } from './domain/bestsOf';
 export { commonestFault } from './domain/commonestFault';

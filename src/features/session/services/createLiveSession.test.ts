@@ -79,3 +79,12 @@ test('a kick that the journal does not take is not counted', () => {
   play(FRAMES);
   expect(state()).toMatchObject({ kickCount: 0, call: null });
 });
+
+test.each([
+  [12, { kickCount: 1, pace: { tooSlow: false } }],
+  [4, { kickCount: 0, call: null, pace: { tooSlow: true } }],
+])('at %d frames a second, a kick leaves %j', (fps, expected) => {
+  const { play, state } = start();
+  play(drawn({ fps, standBeforeMs: 3000, standAfterMs: 1500 }));
+  expect(state()).toMatchObject(expected);
+});

@@ -27,6 +27,8 @@ export function createLiveSession(kickType: KickType, best: number | null, open:
   });
 
   function take(events: KickEvent[]) {
+    // Too few frames miss the fold and the peak, so both a score and a reason for none would mislead.
+    if (store.getState().pace.tooSlow) return;
     for (const event of events) {
       if (event.type === 'discard' || open.record(event.kick)) send(event);
     }

@@ -14,6 +14,9 @@ import type { LiveSession } from '../../services/createLiveSession';
 import { GuideOutline } from './GuideOutline';
 import { Skeleton } from './Skeleton';
 
+/** A camera that stumbles often comes back by itself, and a pause would cost a walk to the phone. */
+const CAMERA_GRACE_MS = 2000;
+
 interface CameraStageProps {
   session: LiveSession;
   kickType: KickType;
@@ -30,7 +33,10 @@ export function CameraStage({ session, kickType, framing }: CameraStageProps) {
 
   useEffect(() => source.subscribe(session.see), [source, session]);
   useEffect(() => {
-    if (status === 'cameraLost' || status === 'modelFailed') session.pause(status);
+    if (status === 'modelFailed') session.pause(status);
+    if (status !== 'cameraLost') return;
+    const timer = setTimeout(() => session.pause(status), CAMERA_GRACE_MS);
+    return () => clearTimeout(timer);
   }, [status, session]);
 
   const geometry = box && aspect && { width: box.width, height: box.height, aspect, mirrored };

@@ -12,7 +12,7 @@ const DIGIT_WIDTH = 0.68;
 /** A third of the screen high, or as large as fits across it. */
 export function LargeScore({ call: { score, isNewBest, change } }: { call: ScoreCall }) {
   const { width, height } = useWindowDimensions();
-  const room = Math.min(width, SIZE.content) - 2 * (SPACE.sm + SPACE.md);
+  const room = Math.min(width, SIZE.content) - 2 * SPACE.md;
   const fontSize = Math.floor(Math.min(height / 3, room / (DIGIT_WIDTH * String(score).length)));
   return (
     <View>
@@ -31,4 +31,4 @@ export function LargeScore({ call: { score, isNewBest, change } }: { call: Score
   );
 }
 
-const styles = StyleSheet.create({ score: { letterSpacing: -4 } });
+const styles = StyleSheet.create({ score: { letterSpacing: -4, marginHorizontal: -SPACE.md } });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Kick } from '@/features/journal';
+import { PeakPose, type Kick } from '@/features/journal';
 import { Button } from '@/shared/ui/Button';
 import { Row } from '@/shared/ui/Row';
 import { Section } from '@/shared/ui/Section';
@@ -9,7 +9,6 @@ import { formatTime } from '@/shared/utils/dates';
 import { SIZE } from '@/theme';
 
 import { openKick } from './openKick';
-import { PeakPose } from './PeakPose';
 
 /** A usual session fits in one batch, and a very long one still opens at once. */
 const BATCH = 50;

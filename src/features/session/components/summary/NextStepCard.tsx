@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
-import type { Session } from '@/features/journal';
+import { PeakPose, type Session } from '@/features/journal';
 import { METRIC_NAMES } from '@/features/kick';
 import { Row } from '@/shared/ui/Row';
 import { Section } from '@/shared/ui/Section';
@@ -9,7 +9,6 @@ import { SIZE, SPACE, usePalette } from '@/theme';
 
 import { workOnNext } from '../../domain/summary/workOnNext';
 import { openKick } from './openKick';
-import { PeakPose } from './PeakPose';
 
 export function NextStepCard({ session }: { session: Session }) {
   const palette = usePalette();

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { averagesOf, type Session } from '@/features/journal';
 import { METRIC_NAMES, METRICS, SHORT_KICK_NAMES } from '@/features/kick';
+import { Change } from '@/shared/ui/Change';
 import { ProgressBar } from '@/shared/ui/ProgressBar';
 import { Section } from '@/shared/ui/Section';
 import { Typography } from '@/shared/ui/Typography';
@@ -31,11 +32,7 @@ export function SubscoreChanges({ session, previous }: { session: Session; previ
               <Typography variant="label" style={styles.name}>
                 {METRIC_NAMES[metric]}
               </Typography>
-              {change !== undefined && (
-                <Typography variant="label" color={change > 0 ? 'good' : change < 0 ? 'error' : 'secondary'}>
-                  {signed(change)}
-                </Typography>
-              )}
+              {change !== undefined && <Change change={change} />}
               <Typography variant="strong" style={styles.value}>
                 {value}
               </Typography>

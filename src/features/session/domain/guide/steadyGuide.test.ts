@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { STEADY_MS, steadyGuide } from './steadyGuide';
 

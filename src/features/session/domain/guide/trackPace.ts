@@ -3,8 +3,9 @@ import { median } from '@/shared/utils/numbers';
 
 import type { Pace } from './guide.types';
 
-/** Two rates, so that a device on the limit is not told one thing and then the other. */
+/** Below this, over a third of real kicks get another cue than they do at 30 frames a second. */
 const TOO_SLOW_FPS = 7;
+/** Higher, so that a device on the limit is not told one thing and then the other. */
 const RECOVERED_FPS = 8;
 /** Enough frames that a model's slow first runs, or one stall, decide nothing. */
 const FRAMES_JUDGED = { least: 8, most: 24 };

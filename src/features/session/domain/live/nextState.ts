@@ -47,8 +47,7 @@ export function nextState(state: LiveState, input: LiveInput): LiveState {
     case 'kick':
       return withKick(state, input.kick);
     case 'discard': {
-      // On a slow device the reason is a symptom, and the screen already gives the cause.
-      const message = state.pace.tooSlow ? null : discardMessage(input.discard);
+      const message = discardMessage(input.discard);
       return message ? { ...state, call: { type: 'refusal', message } } : state;
     }
     case 'callShown':
