@@ -1,0 +1,69 @@
+import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
+
+import { expect, test } from '@playwright/test';
+
+import { CLIPS_FOLDER, hasClip, launchWithClip, NO_CLIPS } from './support/clipCamera';
+import {
+  counterOf,
+  endSession,
+  guideOf,
+  lastKickOf,
+  startSession,
+  summaryKicksOf,
+} from './support/sessionFlow';
+import { readStorage, seedApp } from './support/storage';
+
+const CLIP = 'front-dojang-side.mp4';
+const FILE = join(CLIPS_FOLDER, CLIP);
+/** Long enough for the looping camera to come round again, if the model was still loading the first time. */
+const LOOPS = { timeout: 60_000 };
+
+test.skip(!hasClip(CLIP), NO_CLIPS);
+
+let browser;
+test.afterEach(() => browser?.close());
+
+async function startOn(file: string) {
+  browser = await launchWithClip(file);
+  const page = await browser.newPage();
+  const origins = new Set<string>();
+  page.context().on('request', (request) => origins.add(new URL(request.url()).origin));
+  await seedApp(page);
+  await page.goto('/');
+  await startSession(page, 'front_snap');
+  return { page, origins };
+}
+
+test('a real kick on camera is scored, listed and kept, and no request leaves the app', async ({
+  baseURL,
+}) => {
+  const { page, origins } = await startOn(FILE);
+  await expect(page.getByRole('img', { name: 'Body outline, green' })).toBeVisible(LOOPS);
+  await expect(counterOf(page, 1)).toBeVisible(LOOPS);
+  const [, score, cue] = (await lastKickOf(page).innerText()).match(/^(\d+)\n+([A-Z].+)$/);
+  expect(Number(score)).toBeLessThanOrEqual(100);
+
+  await endSession(page);
+  const listed = new RegExp(`^${cue}.*${score}$`);
+  await expect(summaryKicksOf(page)).toHaveText([listed]);
+  await expect.poll(async () => [...(await readStorage(page)).values()].join()).toContain(cue);
+  await page.reload();
+  await expect(summaryKicksOf(page)).toHaveText([listed]);
+  expect([...origins]).toEqual([baseURL]);
+});
+
+for (const [part, crop] of [
+  ['feet', 'iw:300:0:0'],
+  ['legs', 'iw:220:0:0'],
+]) {
+  test(`a real body with its ${part} out of the picture is told to step back`, async () => {
+    const still = test.info().outputPath('cut-off.mp4');
+    execFileSync('ffmpeg', ['-v', 'error', '-i', FILE, '-vf', `crop=${crop}`, '-t', '0.2', still]);
+    const { page } = await startOn(still);
+    await expect(guideOf(page)).toHaveText('Step back');
+    await page.waitForTimeout(3000);
+    expect(await guideOf(page).innerText()).toBe('Step back');
+    await expect(page.getByRole('img', { name: 'Body outline, white' })).toBeVisible();
+  });
+}

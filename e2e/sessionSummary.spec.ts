@@ -1,0 +1,91 @@
+import { expect } from '@playwright/test';
+
+import { DRILL_FORMAT } from '@/features/drills/domain/drillFormat';
+import { encodeRecord, keyOf } from '@/infrastructure/storage/recordFormat';
+
+import { fakeSpeech } from './support/fakeSpeech';
+import { endSession, pressStart, summaryKicksOf } from './support/sessionFlow';
+import { buttonOf, expectAccessible, frontKick, test } from './support/sessionTest';
+import { seedApp, writeStorage } from './support/storage';
+
+const WEAK = frontKick({ chamberDeg: 110 });
+const FAIR = frontKick({ chamberDeg: 80 });
+const STRONG = frontKick({ driftPct: 3 });
+const sessionOf = (kicks, startedAt) => ({
+  kickType: 'front_snap',
+  startedAt,
+  kicks: kicks.map(({ scored }) => scored),
+});
+const figure = (page, name) => page.getByRole('group', { name, exact: true });
+
+test('Summary gives the totals, the change since last time and the kick to work on', async ({ page }) => {
+  const kicks = [FAIR, WEAK, STRONG];
+  const [, session] = await seedApp(page, [sessionOf([WEAK], Date.now() - 86_400_000), sessionOf(kicks)]);
+  await page.goto(`/summary/${session.id}`);
+  const average = (of) =>
+    Math.round(kicks.reduce((total, { scored }) => total + of(scored), 0) / kicks.length);
+  const chamber = average(({ subscores }) => subscores.chamber);
+
+  await expect(figure(page, `Average ${average(({ score }) => score)}`)).toBeVisible();
+  await expect(figure(page, `Personal best ${STRONG.scored.score}`)).toBeVisible();
+  await expect(figure(page, `Chamber ${chamber}, +${chamber - WEAK.scored.subscores.chamber}`)).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Scores in order/ })).toBeVisible();
+  await expect(summaryKicksOf(page)).toHaveText(
+    kicks.map(({ scored }) => new RegExp(`^${scored.cue}.*\\d:\\d\\d.*${scored.score}$`)),
+  );
+  await expectAccessible(page);
+
+  await buttonOf(page, /Chamber was weakest in 2 of 3 kicks/).click();
+  await expect(page).toHaveURL(`/replay/${session.kicks[1].id}`);
+  await page.goBack();
+  await summaryKicksOf(page).last().click();
+  await expect(page).toHaveURL(`/replay/${session.kicks[2].id}`);
+});
+
+test('every kick of a long session can be reached', async ({ page }) => {
+  const [session] = await seedApp(page, [sessionOf(Array(70).fill(FAIR))]);
+  await page.goto(`/summary/${session.id}`);
+  await buttonOf(page, 'Show more (20 left)').click();
+  await expect(summaryKicksOf(page)).toHaveCount(70);
+});
+
+test('a link to an unknown session says so and leads Home', async ({ page }) => {
+  await page.goto('/summary/unknown');
+  await expect(page.getByText('This session has no kicks')).toBeVisible();
+  await buttonOf(page, 'Done').click();
+  await expect(buttonOf(page, /^Side kick/)).toBeVisible();
+});
+
+test('a drill is picked in Setup, followed in Session and completed in Summary', async ({ page, pose }) => {
+  const plan = { source: 'imported', addedAt: 0, targetCount: 2, minScore: FAIR.scored.score };
+  const drills = [
+    { ...plan, id: 'front', name: 'Sharp fronts', kickType: 'front_snap' },
+    { ...plan, id: 'side', name: 'Heavy sides', kickType: 'side' },
+  ];
+  await writeStorage(
+    page,
+    drills.map((drill) => [keyOf(DRILL_FORMAT, drill.id), encodeRecord(DRILL_FORMAT, drill)]),
+  );
+  const heard = await fakeSpeech(page);
+  await page.goto('/setup?kickType=front_snap');
+  await expect(page.getByRole('checkbox')).toHaveText([/Sharp fronts/]);
+  await page.getByRole('checkbox').click();
+  await pressStart(page);
+
+  const meter = page.getByRole('status').filter({ hasText: 'Sharp fronts' });
+  await pose.play(FAIR);
+  await pose.play(WEAK);
+  await expect(meter).toContainText('1 of 2');
+  await pose.play(STRONG);
+  await expect(meter).toContainText('Drill done');
+  expect((await heard()).slice(-2)).toEqual([
+    expect.stringContaining(STRONG.scored.cue),
+    'Local: Drill complete',
+  ]);
+
+  await endSession(page);
+  await expect(page.getByRole('heading', { name: 'Drill complete' })).toBeVisible();
+  await buttonOf(page, 'Kick again').click();
+  await expect(buttonOf(page, 'Start')).toBeVisible();
+  await expect(page.getByRole('checkbox')).toHaveCount(0);
+});
