@@ -8,6 +8,7 @@ import { film, phone } from '@/features/camera/testing/standInPhone';
 import { median } from '@/shared/utils/numbers';
 
 import { decodeVideo } from '../../cli/analyze/video/decodeVideo';
+import { probeVideo } from '../../cli/analyze/video/probeVideo';
 import { CLIPS_FOLDER, hasClip, NO_CLIPS } from '../support/clipCamera';
 import { PROJECT_ROOT } from './support/projectRoot';
 import { startSyncModels } from './support/syncModels';
@@ -56,7 +57,8 @@ async function playOnPhone(clip, os, facing, zoom = 1) {
   const stage = await renderStage({ os, facing, kickType: clip.type });
   const misses = [];
   const [width, height] = [clip.width, clip.height].map((side) => Math.round(side * zoom));
-  for await (const { picture, tMs } of decodeVideo(clip.path, width, height)) {
+  const facts = { ...(await probeVideo(clip.path)), width, height };
+  for await (const { picture, tMs } of decodeVideo(clip.path, facts)) {
     await film(picture, tMs);
     const label = joints.find((joint) => Math.abs(joint.tMs - tMs) < 10);
     if (!label?.ankle) continue;
