@@ -146,7 +146,7 @@ test('the switch hides the tab and closes its links, and a draft waits for its r
   await openTab(page, 'Profile');
   await toggle.uncheck();
   await expect(page.getByRole('tab', { name: 'Coach' })).toBeHidden();
-  await toggle.press('Enter');
+  await toggle.press('Space');
   await openTab(page, 'Coach');
   await expect(fieldOf(page, 'Drill name')).toHaveValue('Half a thought');
 

@@ -5,7 +5,7 @@ export const PRIVACY_TOPICS = [
   },
   {
     title: 'What is saved',
-    text: "Your name, style and settings; each kick's time, scores, measures and body points, as numbers; your drills; and the student reports that you import. All of it is kept in the app's own storage on this device.",
+    text: 'Your name, style and settings; each kick’s time, scores, measures and body points, as numbers; your drills; and the student reports that you import. All of it is kept in the app’s own storage on this device.',
   },
   {
     title: 'What leaves this device',
@@ -13,7 +13,7 @@ export const PRIVACY_TOPICS = [
   },
   {
     title: 'No account, no tracking',
-    text: 'There is no sign-in, no analytics and no advertising, and the app needs no network. In a browser, the site that you open it from sees requests for the app’s own files, and none of your data.',
+    text: 'There is no sign-in, no analytics and no advertising, and the app needs no network. In a browser, the site that you open it from sees which of the app’s pages and files you load, and nothing that is saved.',
   },
   {
     title: 'Speech, clipboard, mail and store',
