@@ -2,6 +2,7 @@ import { getStringAsync } from 'expo-clipboard';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore, type StoreApi } from 'zustand';
 
 import { FAILURE_MESSAGES } from '@/infrastructure/storage/healthMessages';
 import { SPACE } from '@/theme';
@@ -20,19 +21,19 @@ const NOTHING_PASTED = {
 interface CodeImportProps<T> {
   label: string;
   format: CodeFormat<T>;
-  text: string;
-  onChangeText(text: string): void;
+  draft: StoreApi<{ text: string }>;
   /** Resolves to what to tell the user, or to null if the change could not be stored. */
   onImport(content: T): Promise<BannerProps | null>;
 }
 
-export function CodeImport<T>({ label, format, text, onChangeText, onImport }: CodeImportProps<T>) {
+export function CodeImport<T>({ label, format, draft, onImport }: CodeImportProps<T>) {
+  const { text } = useStore(draft);
   const [notice, setNotice] = useState<BannerProps>();
 
   function change(next: string) {
     setNotice(undefined);
     // Just past the limit: enough to be refused, and not so much that laying it out stalls the screen.
-    onChangeText(next.slice(0, MAX_PASTE_BYTES + 1));
+    draft.setState({ text: next.slice(0, MAX_PASTE_BYTES + 1) });
   }
 
   async function paste() {
@@ -46,7 +47,7 @@ export function CodeImport<T>({ label, format, text, onChangeText, onImport }: C
     if (reading.hint !== undefined)
       return setNotice({ message: 'Code not recognized', detail: reading.hint });
     const outcome = await onImport(reading.value);
-    if (outcome) onChangeText('');
+    if (outcome) draft.setState({ text: '' });
     setNotice(outcome ?? FAILURE_MESSAGES.failed);
   }
 

@@ -16,8 +16,7 @@ import type { ProgressReport } from '../domain/coach.types';
 import { REPORT_CODE } from '../domain/reportCode';
 import { removeStudent, saveReport, useStudents } from '../store/students.store';
 
-const useDraft = createDraft({ text: '' });
-const setText = (text: string) => useDraft.setState({ text });
+const draft = createDraft({ text: '' });
 
 async function importReport(report: ProgressReport): Promise<BannerProps | null> {
   const { replaced, stored } = await saveReport(report);
@@ -26,16 +25,9 @@ async function importReport(report: ProgressReport): Promise<BannerProps | null>
 
 export function StudentsPanel() {
   const students = useStudents();
-  const { text } = useDraft();
   return (
     <>
-      <CodeImport
-        label="Report code"
-        format={REPORT_CODE}
-        text={text}
-        onChangeText={setText}
-        onImport={importReport}
-      />
+      <CodeImport label="Report code" format={REPORT_CODE} draft={draft} onImport={importReport} />
       <Section title="Your students">
         {students.length === 0 && (
           <Typography color="secondary">
