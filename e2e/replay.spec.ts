@@ -3,6 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { analyzeFrames, coachingFor, drawKick, METRIC_NAMES, METRICS } from '@/features/kick';
 
+import { buttonOf, press } from './support/controls';
 import { dragScrubber, liveFrameOf, scrubberOf } from './support/replayScreen';
 import { scriptPose } from './support/scriptedPose';
 import { counterOf, endSession, startSession, summaryKicksOf } from './support/sessionFlow';
@@ -25,9 +26,8 @@ async function openReplay(page: Page, options, { kickType = 'front_snap', index 
   return { kicks, kick: kicks[index], clip: drawn[index] };
 }
 
-const button = (page: Page, name) => page.getByRole('button', { name, exact: true });
-const rowOf = (page: Page, metric) => button(page, new RegExp(`^${METRIC_NAMES[metric]} \\d+ out of 100`));
-const keyPose = (page: Page, name) => button(page, new RegExp(`^${name}, frame`));
+const rowOf = (page: Page, metric) => buttonOf(page, new RegExp(`^${METRIC_NAMES[metric]} \\d+ out of 100`));
+const keyPose = (page: Page, name) => buttonOf(page, new RegExp(`^${name}, frame`));
 const pictureOf = (page: Page) => page.getByRole('img', { name: /kick with the (left|right) leg/ });
 const legOf = (page: Page) => page.getByTestId('figure-kickingLeg').getAttribute('d');
 
@@ -58,10 +58,10 @@ test('a kick recorded in a session steps frame by frame, and its key frames come
   expect(frames[0]).toBeLessThan(frames[1]);
   expect(frames[1]).toBeLessThan(frames[2]);
 
-  await button(page, 'Previous frame').click();
+  await press(page, 'Previous frame');
   await expectFrame(page, frames[2] - 1);
   const before = await legOf(page);
-  await button(page, 'Next frame').click();
+  await press(page, 'Next frame');
   await expectFrame(page, frames[2]);
   expect(await legOf(page)).not.toBe(before);
 });
@@ -110,7 +110,7 @@ test('each fault opens paused where it was measured, with its correction, and a 
     await expect(page.getByTestId('correction')).toHaveText(words);
     await expect(page.getByTestId('correction')).toHaveCSS('opacity', '1');
     await expectFrame(page, frameOf(scored('front_snap', options)));
-    await button(page, 'Next kick').click();
+    await press(page, 'Next kick');
   }
   await expect(page.getByText('Nothing to correct')).toBeVisible();
   await expect(page.getByTestId('phase')).toHaveValue(/Peak/);
@@ -124,9 +124,9 @@ test("a row brings its metric's picture into view, and the caption returns to it
   await expectFrame(page, kick.recoilFrame);
   await expect(pictureOf(page)).toBeInViewport({ ratio: 0.99 });
   await expect(pictureOf(page)).toHaveAccessibleName(/Came back in \d+ ms\. Back in 150 ms/);
-  await button(page, 'Next frame').click();
+  await press(page, 'Next frame');
   await expect(page.getByTestId('correction')).toHaveCSS('opacity', '0');
-  await button(page, /^Peak to recoil/).click();
+  await press(page, /^Peak to recoil/);
   await expect(page.getByTestId('correction')).toHaveCSS('opacity', '1');
 });
 
@@ -142,7 +142,7 @@ test('the explanation and drill are one tap away, and allow for muay thai', asyn
   await expect(page.getByRole('dialog')).toContainText(explanation);
   await expect(page.getByRole('dialog')).toContainText(drill);
   await page.keyboard.press('ArrowRight');
-  await button(page, 'Close').click();
+  await press(page, 'Close');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(page.getByTestId('correction')).toHaveCSS('opacity', '1');
 });
@@ -158,16 +158,16 @@ test("each speed plays by the frames' real times and stops at the end", async ({
   ]) {
     await page.getByRole('radio', { name: speed, exact: true }).click();
     await scrubberOf(page).press('Home');
-    await button(page, 'Play').click();
+    await press(page, 'Play');
     await page.clock.runFor(810);
-    await button(page, 'Pause').click();
+    await press(page, 'Pause');
     await page.clock.runFor(500);
     await expectFrame(page, frame);
   }
-  await button(page, 'Play').click();
+  await press(page, 'Play');
   await page.clock.runFor(3000);
   await expectFrame(page, clip.frames.length - 1);
-  await button(page, 'Play').click();
+  await press(page, 'Play');
   await page.clock.runFor(210);
   expect(await liveFrameOf(page)).toBe(4);
 });
@@ -187,7 +187,7 @@ test('looping plays on past the end, and neither it nor a drag renders anything'
   const passes = (isThere) =>
     expect.poll(async () => isThere(await liveFrameOf(page)), { intervals: [20] }).toBe(true);
   await page.getByRole('switch', { name: 'Loop' }).click();
-  await button(page, 'Play').click();
+  await press(page, 'Play');
   await passes((frame) => frame > last - 5);
   const whilePlaying = await commits();
   expect(whilePlaying).toBeGreaterThan(0);
@@ -196,7 +196,7 @@ test('looping plays on past the end, and neither it nor a drag renders anything'
   expect(await commits()).toBe(whilePlaying);
 
   await dragScrubber(page, [0.5, 0.01], 10);
-  await expect(button(page, 'Play')).toBeVisible();
+  await expect(buttonOf(page, 'Play')).toBeVisible();
   await passes((frame) => frame === 0);
   const whileDragging = await commits();
   const { x, y, width } = await scrubberOf(page).boundingBox();
@@ -219,11 +219,11 @@ test('the scrubber takes taps and keys, and says where it is', async ({ page }) 
   await scrubberOf(page).getByText('Recoil').click();
   await expectFrame(page, kick.recoilFrame);
   await scrubberOf(page).click({ position: { x: 4, y: 20 } });
-  await button(page, 'Previous frame').click();
+  await press(page, 'Previous frame');
   await expectFrame(page, 0);
 
   await page.keyboard.press('Space');
-  await expect(button(page, 'Pause')).toBeVisible();
+  await expect(buttonOf(page, 'Pause')).toBeVisible();
   await scrubberOf(page).press('End');
   await expectFrame(page, clip.frames.length - 1);
   await page.keyboard.press('Tab');
@@ -239,7 +239,7 @@ test('with reduced motion a jump lands at once, and Play still plays', async ({ 
   await keyPose(page, 'Recoil').click();
   await page.clock.runFor(50);
   expect(await liveFrameOf(page)).toBe(kick.recoilFrame);
-  await button(page, 'Play').click();
+  await press(page, 'Play');
   await page.clock.runFor(210);
   expect(await liveFrameOf(page)).toBe(kick.recoilFrame + 3);
 });
@@ -247,7 +247,7 @@ test('with reduced motion a jump lands at once, and Play still plays', async ({ 
 test('Compare lays the best over a kick, and the next best over the best', async ({ page }) => {
   const { kicks } = await openReplay(page, [LOOSE, { side: 'left', direction: 'left' }, FAIR]);
   const [loose, best, fair] = kicks;
-  await button(page, 'Compare with your best').click();
+  await press(page, 'Compare with your best');
   await expect(page.getByTestId('figure-ghost')).toBeInViewport();
   await expect(page.getByText(`The blue ghost is your best: ${best.score}`)).toBeVisible();
   await expectFrame(page, loose.peakFrame);
@@ -255,30 +255,30 @@ test('Compare lays the best over a kick, and the next best over the best', async
   await expect(rowOf(page, 'chamber')).toContainText(
     `−${behind} against your best (${best.subscores.chamber})`,
   );
-  await button(page, 'Next kick').click();
+  await press(page, 'Next kick');
   await expect(page.getByText(`The blue ghost is your next best: ${fair.score}`)).toBeVisible();
-  await button(page, 'Stop comparing').click();
+  await press(page, 'Stop comparing');
   await expect(page.getByTestId('figure-ghost')).toHaveCount(0);
 });
 
 test('with only one kick, Compare says that it needs another', async ({ page }) => {
   await openReplay(page, [LOOSE]);
-  await button(page, 'Compare with your best').click();
+  await press(page, 'Compare with your best');
   await expect(page.getByText('Comparing needs another front snap kick')).toBeVisible();
 });
 
 test('previous and next move through the session without piling up screens', async ({ page }) => {
   const { kicks } = await openReplay(page, [LOOSE, FAIR, { snapMs: 120 }]);
   await page.goto('/');
-  await button(page, /Open its replay/).click();
-  await expect(button(page, 'Next kick')).toBeDisabled();
+  await press(page, /Open its replay/);
+  await expect(buttonOf(page, 'Next kick')).toBeDisabled();
   for (const index of [1, 0]) {
-    await button(page, 'Previous kick').click();
+    await press(page, 'Previous kick');
     await expect(page.getByRole('heading', { name: `Kick ${index + 1} of 3` })).toBeVisible();
     await expect(page).toHaveURL(`/replay/${kicks[index].id}`);
   }
-  await expect(button(page, 'Previous kick')).toBeDisabled();
-  await button(page, 'Back').click();
+  await expect(buttonOf(page, 'Previous kick')).toBeDisabled();
+  await press(page, 'Back');
   await expect(page).toHaveURL('/');
 });
 
@@ -287,8 +287,8 @@ test('deleting asks first, moves to a neighbour and then to History, and the bes
 }) => {
   const { kicks } = await openReplay(page, [LOOSE, FAIR], { index: 1 });
   const remove = async (answer) => {
-    await button(page, 'Delete kick').click();
-    await button(page, answer).click();
+    await press(page, 'Delete kick');
+    await press(page, answer);
   };
   const watchForFlash = () =>
     page.evaluate(() =>
@@ -308,7 +308,7 @@ test('deleting asks first, moves to a neighbour and then to History, and the bes
   await page.goto(`/replay/${kicks[1].id}`);
   await expect(page.getByText("This kick isn't here")).toBeVisible();
   await page.goto('/');
-  await button(page, new RegExp(`: ${kicks[0].score}\\. Open its replay`)).click();
+  await press(page, new RegExp(`: ${kicks[0].score}\\. Open its replay`));
   await watchForFlash();
   await remove('Delete');
   await expect(page.getByText('No kicks yet')).toBeVisible();
@@ -319,7 +319,7 @@ test('a link to an unknown kick leads to History', async ({ page }) => {
   await seedApp(page);
   await page.goto('/replay/unknown');
   await expect(page.getByText("This kick isn't here")).toBeVisible();
-  await button(page, 'Go to History').click();
+  await press(page, 'Go to History');
   await expect(page).toHaveURL('/history');
 });
 
@@ -333,8 +333,8 @@ test('a kick whose frames cannot be read still shows its score, and is still com
   await expect(page.getByText("This kick's frames can't be read")).toBeVisible();
   await expect(page.getByTestId('score')).toHaveText(String(kick.score));
   await expect(page.getByText(`Knee folded to ${Math.round(kick.measures.chamberDeg)}°`)).toBeVisible();
-  await button(page, 'Next kick').click();
-  await button(page, 'Compare with your best').click();
+  await press(page, 'Next kick');
+  await press(page, 'Compare with your best');
   await expect(page.getByText("The frames of your best can't be read")).toBeVisible();
   await expect(rowOf(page, 'chamber')).toContainText('against your best');
 });
@@ -343,11 +343,11 @@ test('the sample opens from the empty History, says what it is and saves nothing
   await seedApp(page);
   const stored = await readStorage(page);
   await page.goto('/history');
-  await button(page, 'See a sample breakdown').click();
+  await press(page, 'See a sample breakdown');
   await expect(page.getByText('Sample, not saved')).toBeVisible();
-  await button(page, 'Compare with a clean kick').click();
+  await press(page, 'Compare with a clean kick');
   await expect(page.getByTestId('figure-ghost')).toBeVisible();
-  await expect(button(page, 'Delete kick')).toHaveCount(0);
+  await expect(buttonOf(page, 'Delete kick')).toHaveCount(0);
   expect(await readStorage(page)).toEqual(stored);
 });
 
@@ -358,11 +358,11 @@ for (const colorScheme of ['light', 'dark']) {
     await page.setViewportSize({ width: 360, height: 640 });
     await page.emulateMedia({ colorScheme });
     const { kick } = await openReplay(page, [{ snapMs: 500, refoldGapDeg: 60 }, {}], { kickType: 'side' });
-    const controls = [button(page, 'Play'), page.getByRole('switch', { name: 'Loop' })];
+    const controls = [buttonOf(page, 'Play'), page.getByRole('switch', { name: 'Loop' })];
     for (const part of [page.getByText(kick.cue), pictureOf(page), scrubberOf(page), ...controls]) {
       await expect(part).toBeInViewport({ ratio: 1 });
     }
-    await button(page, 'Compare with your best').click();
+    await press(page, 'Compare with your best');
     await rowOf(page, 'hipTurn').click();
     const { violations } = await new AxeBuilder({ page }).analyze();
     expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);

@@ -9,6 +9,7 @@ export async function liveFrameOf(page: Page): Promise<number> {
 
 /** Presses on the scrubber at the first share of its width, and drags through the others without letting go. */
 export async function dragScrubber(page: Page, [first, ...shares]: number[], steps: number) {
+  await scrubberOf(page).hover();
   const { x, y, width } = (await scrubberOf(page).boundingBox())!;
   await page.mouse.move(x + first * width, y + 20);
   await page.mouse.down();

@@ -37,11 +37,12 @@ export function Breakdown({ kick, clip, comparison, comparing, onCompare }: Brea
   const focus = picked ?? (ghost ? null : weakest);
   const frameOf = (metric: Metric | null) => (metric ? scene.corrections[metric].frame : kick.peakFrame);
   const playback = usePlayback(scene.track.timesMs, frameOf(focus), settings);
+  const { glideTo } = playback;
   useReplayKeys(playback);
 
   function show(metric: Metric) {
     setPicked(metric);
-    playback.glideTo(frameOf(metric));
+    glideTo(frameOf(metric));
     scrollToTop();
   }
 
@@ -49,7 +50,7 @@ export function Breakdown({ kick, clip, comparison, comparing, onCompare }: Brea
     onCompare(!comparing);
     if (!comparison?.clip) return;
     setPicked(null);
-    playback.glideTo(frameOf(comparing ? weakest : null));
+    glideTo(frameOf(comparing ? weakest : null));
     scrollToTop();
   }
 
@@ -61,7 +62,7 @@ export function Breakdown({ kick, clip, comparison, comparing, onCompare }: Brea
         kick={kick}
         scene={scene}
         current={playback.playing ? null : playback.frame}
-        onPick={playback.glideTo}
+        onPick={glideTo}
       />
       <CompareSwitch
         kickType={kick.kickType}

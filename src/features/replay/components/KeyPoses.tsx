@@ -19,18 +19,31 @@ interface KeyPosesProps {
   onPick(frame: number): void;
 }
 
-/** Chamber, peak and recoil side by side, at one scale. */
-export function KeyPoses({ kick, scene: { track, kicksWithNearLeg }, current, onPick }: KeyPosesProps) {
+/** One of the key frames, at the scale that fits all three. */
+function SmallPose({ kick, scene, frame }: { kick: ShownKick; scene: Scene; frame: number }) {
   const palette = usePalette();
-  const moments = keyMoments(kick);
+  const { bodies } = scene.track;
   const placement = fitBodies(
-    moments.map(({ frame }) => track.bodies[frame]),
+    keyMoments(kick).map((moment) => bodies[moment.frame]),
     POSE,
   );
   return (
+    <Svg {...POSE} aria-hidden>
+      <BodyShape
+        body={placeBody(bodies[frame], placement)}
+        colors={bodyColors(palette, scene.kicksWithNearLeg)}
+      />
+    </Svg>
+  );
+}
+
+/** Chamber, peak and recoil side by side. */
+export function KeyPoses({ kick, scene, current, onPick }: KeyPosesProps) {
+  const palette = usePalette();
+  return (
     <View role="group" aria-label="Key frames" style={styles.poses}>
-      {moments.map(({ name, frame }) => {
-        const angle = `${Math.round(track.kneeDeg[frame])}°`;
+      {keyMoments(kick).map(({ name, frame }) => {
+        const angle = `${Math.round(scene.track.kneeDeg[frame])}°`;
         const chosen = frame === current;
         return (
           <Tappable
@@ -44,12 +57,7 @@ export function KeyPoses({ kick, scene: { track, kicksWithNearLeg }, current, on
                 : { borderColor: palette.border },
             ]}
           >
-            <Svg {...POSE} aria-hidden>
-              <BodyShape
-                body={placeBody(track.bodies[frame], placement)}
-                colors={bodyColors(palette, kicksWithNearLeg)}
-              />
-            </Svg>
+            <SmallPose kick={kick} scene={scene} frame={frame} />
             <Typography variant="caption" color={chosen ? 'brand' : 'text'} style={styles.name}>
               {name} {angle}
             </Typography>

@@ -28,8 +28,8 @@ export interface Correction {
   leg: Point[] | null;
   /** The thigh is right as it is. */
   shinOnly?: boolean;
-  /** The real thigh would hide it, as when a turning kick folds toward the camera. */
-  inFront?: boolean;
+  /** Which real leg it is drawn just behind. With none it goes on top, as when the thigh would hide it. */
+  behind?: 'kickingLeg' | 'supportLeg';
   /** The way to move, as a curve from its first point, toward the second, to the third. */
   arrow: Point[] | null;
 }

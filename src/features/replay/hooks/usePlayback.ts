@@ -31,8 +31,10 @@ export interface Playback {
   step(frames: number): void;
   /** Moves to a frame through those between, or at once with reduced motion. */
   glideTo(frame: number): void;
-  /** Records that a drag holds the clock on this frame. */
+  /** Records the frame that a drag or a tap left the clock on. */
   holdAt(frame: number): void;
+  /** Records that a drag has taken the clock. */
+  interrupt(): void;
 }
 
 export function usePlayback(
@@ -99,5 +101,5 @@ export function usePlayback(
     holdAt(to);
   }
 
-  return { timeMs, frame, playing, toggle, step, glideTo, holdAt };
+  return { timeMs, frame, playing, toggle, step, glideTo, holdAt, interrupt: () => setPlaying(false) };
 }

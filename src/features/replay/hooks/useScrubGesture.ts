@@ -11,19 +11,24 @@ const ACROSS_PX = 4;
 const DOWN_PX = 14;
 
 /** Dragging or tapping moves the clock on the UI thread. React hears only where it starts and ends. */
-export function useScrubGesture({ timeMs, holdAt }: Playback, ruler: Ruler) {
+export function useScrubGesture({ timeMs, holdAt, interrupt }: Playback, ruler: Ruler) {
   const stopAt = (frame: number) => {
     'worklet';
     timeMs.set(ruler.timesMs[frame]);
     scheduleOnRN(holdAt, frame);
   };
-  const grip = (touch: Point) => {
+  const drop = (touch: Point) => {
     'worklet';
     stopAt(frameUnderDrag(ruler, touch));
   };
   const follow = (touch: Point) => {
     'worklet';
     timeMs.set(ruler.timesMs[frameUnderDrag(ruler, touch)]);
+  };
+  const grip = (touch: Point) => {
+    'worklet';
+    follow(touch);
+    scheduleOnRN(interrupt);
   };
   const jump = (touch: Point) => {
     'worklet';
@@ -35,7 +40,7 @@ export function useScrubGesture({ timeMs, holdAt }: Playback, ruler: Ruler) {
       .failOffsetY([-DOWN_PX, DOWN_PX])
       .onStart(grip)
       .onUpdate(follow)
-      .onEnd(grip),
+      .onEnd(drop),
     Gesture.Tap().maxDistance(DOWN_PX).onEnd(jump),
   );
 }

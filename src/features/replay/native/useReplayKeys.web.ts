@@ -28,8 +28,11 @@ export function useReplayKeys(playback: Playback): void {
       const target = event.target as HTMLElement;
       if (key === 'Tab') byPointer = false;
       if (altKey || ctrlKey || metaKey || document.querySelector('[aria-modal]')) return;
-      const frames = (target.role === 'slider' ? SLIDER_STEPS : STEPS)[key];
-      const plays = key === ' ' && (byPointer || !target.matches('button, [role=radio]'));
+      const onSlider = target.role === 'slider';
+      const frames = (onSlider ? SLIDER_STEPS : STEPS)[key];
+      const free = byPointer || !target.matches('button, [role=radio]');
+      // Gesture Handler would take Enter on the scrubber for a tap on its middle.
+      const plays = key === ' ' ? free : key === 'Enter' && onSlider;
       if (!frames && !plays) return;
       event.preventDefault();
       event.stopPropagation();

@@ -29,7 +29,7 @@ export function CorrectionMarks({
   const ring = { cx: joint.x, cy: joint.y, r: RING_RADIUS * scene.track.bodies[frame].size };
   return (
     <Svg {...scene.box}>
-      <Circle {...ring} fill={palette.background} fillOpacity={0.3} stroke={palette.text} strokeWidth={2} />
+      <Circle {...ring} fill="none" stroke={palette.text} strokeWidth={2} />
       {arrow && <Arrow points={arrow} color={palette.good} />}
       <Rect
         {...label}

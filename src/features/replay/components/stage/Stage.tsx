@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
-import Svg, { Line, Rect } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
 import type { Metric } from '@/features/kick';
 import { bodyColors } from '@/shared/figure';
@@ -25,7 +25,7 @@ interface StageProps {
   label: string;
 }
 
-/** The moving body. The corrected leg lies between two layers of it, so that it does not hide the real one. */
+/** The moving body. It is in layers, so that a corrected leg can lie just behind the real one. */
 export function Stage({ kick, scene, focus, timeMs, liveFrame, label }: StageProps) {
   const palette = usePalette();
   const { box, floorY, track } = scene;
@@ -42,9 +42,14 @@ export function Stage({ kick, scene, focus, timeMs, liveFrame, label }: StagePro
   return (
     <View style={{ backgroundColor: palette.element }}>
       <View accessible role="img" aria-label={label} style={box}>
-        <Svg {...box}>
-          <Rect y={floorY} width={box.width} height={box.height} fill={palette.border} opacity={0.6} />
-          <Line x2={box.width} y1={floorY} y2={floorY} stroke={palette.outline} />
+        <View
+          style={[
+            styles.floor,
+            { top: floorY, backgroundColor: palette.border, borderColor: palette.outline },
+          ]}
+        />
+        {correction?.behind === 'supportLeg' && correctedLeg}
+        <Svg {...box} style={StyleSheet.absoluteFill}>
           <LivePath
             moment={moment}
             part="trail"
@@ -58,7 +63,7 @@ export function Stage({ kick, scene, focus, timeMs, liveFrame, label }: StagePro
             <LivePath key={part} moment={moment} part={part} fill={colors[part]} />
           ))}
         </Svg>
-        {!correction?.inFront && correctedLeg}
+        {correction?.behind === 'kickingLeg' && correctedLeg}
         <Svg {...box} style={StyleSheet.absoluteFill}>
           <LivePath
             moment={moment}
@@ -73,7 +78,7 @@ export function Stage({ kick, scene, focus, timeMs, liveFrame, label }: StagePro
           ))}
           {scene.ghost && <LivePath moment={moment} part="ghost" fill={palette.compare} fillOpacity={0.45} />}
         </Svg>
-        {correction?.inFront && correctedLeg}
+        {!correction?.behind && correctedLeg}
         {focus && correction && (
           <CorrectionLayer testID="correction" frame={liveFrame} shownAt={correction.frame}>
             <CorrectionMarks scene={scene} correction={correction} words={correctionLabel(kick, focus)} />
@@ -84,3 +89,7 @@ export function Stage({ kick, scene, focus, timeMs, liveFrame, label }: StagePro
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  floor: { position: 'absolute', left: 0, right: 0, bottom: 0, borderTopWidth: 1, opacity: 0.7 },
+});

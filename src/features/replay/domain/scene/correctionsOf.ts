@@ -32,7 +32,7 @@ export function correctionsOf({ kick, clip }: Footage, { bodies }: Track): Recor
     const real = bodies[frame].kickingLeg;
     const leg = subscores[metric] < 100 ? correct(real) : null;
     if (!leg) return { frame, joint: real[1], leg, arrow: null };
-    const inFront = [0.25, 0.5, 0.75].some(
+    const hidden = [0.25, 0.5, 0.75].some(
       (share) => gap(between(real[0], real[1], share), leg[2]) < THIGH_RADIUS * size,
     );
     return {
@@ -40,7 +40,7 @@ export function correctionsOf({ kick, clip }: Footage, { bodies }: Track): Recor
       joint: real[1],
       leg,
       shinOnly: metric !== 'snap',
-      inFront,
+      behind: hidden ? undefined : 'kickingLeg',
       arrow: swingArrow(real, leg, size),
     };
   };
@@ -77,6 +77,7 @@ export function correctionsOf({ kick, clip }: Footage, { bodies }: Track): Recor
     support: {
       frame: clip.slide.toFrame,
       joint: slidTo,
+      behind: 'supportLeg',
       leg:
         subscores.support < 100
           ? slidLeg.map((joint, i) => shift(joint, slidTo, slidFrom, SLIDE_SHARES[i]))
