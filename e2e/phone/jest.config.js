@@ -1,24 +1,21 @@
-const unitTests = require('../../jest.config');
+const { join } = require('node:path');
 
-module.exports = {
+const { testTimeout: _, ...unitTests } = require('../../jest.config');
+
+const project = (platform, checks) => ({
   ...unitTests,
-  rootDir: '../..',
-  testMatch: ['<rootDir>/e2e/phone/*.check.ts?(x)'],
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: join(__dirname, '../..'),
+  testMatch: [`<rootDir>/e2e/phone/${checks}.check.ts?(x)`],
   // The app is compiled as it is for a phone: with React Compiler, which the unit tests leave off.
   transform: {
     ...unitTests.transform,
     '\\.[jt]sx?$': [
       'babel-jest',
-      {
-        caller: {
-          name: 'metro',
-          bundler: 'jest',
-          platform: 'ios',
-          engine: 'hermes',
-          supportsReactCompiler: true,
-        },
-      },
+      { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes', supportsReactCompiler: true } },
     ],
   },
-  testTimeout: 600_000,
-};
+});
+
+module.exports = { projects: [project('ios', '*'), project('android', 'firstRun')], testTimeout: 600_000 };

@@ -21,6 +21,10 @@ jest.mock('react-native-vision-camera', () => {
   return {
     CommonResolutions: jest.requireActual('react-native-vision-camera/src/utils/CommonResolutions')
       .CommonResolutions,
+    VisionCamera: {
+      cameraPermissionStatus: 'authorized',
+      createDeviceFactory: async () => ({ cameraDevices: [{}] }),
+    },
     useFrameOutput(options) {
       mockPhone.output = options;
       return output;
