@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Kick } from '@/features/journal/domain/journal.types';
 import { CLIP_FORMAT, PAGE_FORMAT } from '@/features/journal/domain/journalFormats';
 import type { KickType } from '@/features/kick';
@@ -18,6 +16,9 @@ const KICK_INTERVAL_MS = 9000;
 /** The stored records of a history of `kickCount` kicks, a session at a time. */
 export async function* seedRecords(kickCount: number, now: number): AsyncIterable<[string, string][]> {
   const random = createRandom(1);
+  let idCount = 0;
+  // Shaped like the app's ids, but in order, which a database writes much faster.
+  const nextId = () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`;
   const drawn = new Map<string, { kick: Kick; clip: string }>();
 
   async function savedKick(kickType: KickType, { side, skill }: PlannedKick) {
@@ -33,12 +34,12 @@ export async function* seedRecords(kickCount: number, now: number): AsyncIterabl
   }
 
   for (const { kickType, startedAt, kicks: planned } of planTraining(kickCount, now, random)) {
-    const sessionId = randomUUID();
+    const sessionId = nextId();
     const records: [string, string][] = [];
     const kicks: Kick[] = [];
     for (const plan of planned) {
       const { kick, clip } = await savedKick(kickType, plan);
-      const id = randomUUID();
+      const id = nextId();
       kicks.push({ ...kick, id, sessionId, recordedAt: startedAt + KICK_INTERVAL_MS * (kicks.length + 1) });
       records.push([keyOf(CLIP_FORMAT, `${sessionId}/${id}`), clip]);
     }
