@@ -12,7 +12,8 @@ import {
   startSession,
   summaryKicksOf,
 } from './support/sessionFlow';
-import { readStorage, seedApp } from './support/storage';
+import { seedApp } from './support/storage';
+import { storedText } from './support/storedText';
 
 const CLIP = 'front-dojang-side.mp4';
 const FILE = join(CLIPS_FOLDER, CLIP);
@@ -47,7 +48,7 @@ test('a real kick on camera is scored, listed and kept, and no request leaves th
   await endSession(page);
   const listed = new RegExp(`^${cue}.*${score}$`);
   await expect(summaryKicksOf(page)).toHaveText([listed]);
-  await expect.poll(async () => [...(await readStorage(page)).values()].join()).toContain(cue);
+  await expect.poll(() => storedText(page)).toContain(cue);
   await page.reload();
   await expect(summaryKicksOf(page)).toHaveText([listed]);
   expect([...origins]).toEqual([baseURL]);

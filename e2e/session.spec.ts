@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { drawStance } from '@/features/kick';
 
+import { buttonOf, press } from './support/controls';
 import { fakeSpeech, REMOTE_VOICE } from './support/fakeSpeech';
 import {
   counterOf,
@@ -12,8 +13,9 @@ import {
   startSession,
   summaryKicksOf,
 } from './support/sessionFlow';
-import { buttonOf, expectAccessible, frontKick, test, watchStreams } from './support/sessionTest';
-import { readStorage, seedApp } from './support/storage';
+import { expectAccessible, frontKick, test, watchStreams } from './support/sessionTest';
+import { seedApp } from './support/storage';
+import { storedText } from './support/storedText';
 import { setVisibility } from './support/visibility';
 import { WORKER_FILE } from './support/workerFile';
 
@@ -114,9 +116,7 @@ test('the voice can be switched off, which is remembered', async ({ page, pose }
   const heard = await fakeSpeech(page);
   await begin(page);
   await page.getByRole('switch', { name: 'Speak cues' }).click();
-  await expect
-    .poll(async () => [...(await readStorage(page)).values()].join())
-    .toContain('"speakCues":false');
+  await expect.poll(() => storedText(page)).toContain('"speakCues":false');
   await begin(page);
   await expect(page.getByRole('switch', { name: 'Speak cues' })).not.toBeChecked();
   await pose.play(WEAK);
@@ -171,7 +171,7 @@ test('going to the background frees the camera and drops only the kick in the ai
   await expect(page.getByRole('alert')).toContainText(/Session paused.*Your 1 kick is kept/);
   expect(await page.evaluate('locks')).toBe(0);
   await expectAccessible(page);
-  await buttonOf(page, 'Resume').click();
+  await press(page, 'Resume');
   await expect(guideOf(page)).toHaveText('Ready');
   expect(await page.evaluate('locks')).toBe(1);
   await pose.play(STRONG);
@@ -191,7 +191,7 @@ for (const [title, fail] of [
     await pose.play(WEAK);
     await fail(page, pose);
     await expect(page.getByRole('alert')).toContainText(title);
-    await buttonOf(page, 'Try again').click();
+    await press(page, 'Try again');
     await expect(guideOf(page)).toHaveText('Ready');
     await pose.play(STRONG);
     await expect(counterOf(page, 2)).toBeVisible();
@@ -211,7 +211,7 @@ test('a model that fails to load says so, and End still leads out', async ({ pag
   await page.unroute(WORKER_FILE);
   await page.context().route(/\.tflite/, (route) => route.abort());
   await page.goto('/setup?kickType=side');
-  await buttonOf(page, 'Start').click();
+  await press(page, 'Start');
   await expect(page.getByRole('alert')).toContainText('Body tracking failed', { timeout: 60_000 });
   await endSession(page);
   await expect(buttonOf(page, 'Start')).toBeVisible();
@@ -227,7 +227,7 @@ test('going back ends the session and keeps its kicks, and going forward starts 
   await page.goBack();
   await expect(buttonOf(page, WEAK_IS_BEST)).toBeVisible();
   await expect.poll(streams).toBe(0);
-  await expect.poll(async () => [...(await readStorage(page)).values()].join()).toMatch(/"endedAt":\d/);
+  await expect.poll(() => storedText(page)).toMatch(/"endedAt":\d/);
   await page.goForward();
   await expect(buttonOf(page, 'Start')).toBeVisible();
   expect(await streams()).toBe(0);
@@ -236,9 +236,9 @@ test('going back ends the session and keeps its kicks, and going forward starts 
 test('a reload during a session keeps its kicks and returns to Setup', async ({ page, pose }) => {
   await begin(page);
   await pose.play(WEAK);
-  await expect.poll(async () => [...(await readStorage(page)).values()].join()).toContain(WEAK.scored.cue);
+  await expect.poll(() => storedText(page)).toContain(WEAK.scored.cue);
   await page.reload();
   await expect(buttonOf(page, 'Start')).toBeVisible();
-  await buttonOf(page, 'Back').click();
+  await press(page, 'Back');
   await expect(buttonOf(page, WEAK_IS_BEST)).toBeVisible();
 });

@@ -1,8 +1,10 @@
 import { expect } from '@playwright/test';
 
+import { buttonOf, press } from './support/controls';
 import { counterOf, endSession, pressStart } from './support/sessionFlow';
-import { buttonOf, expectAccessible, test, watchStreams } from './support/sessionTest';
+import { expectAccessible, test, watchStreams } from './support/sessionTest';
 import { readStorage } from './support/storage';
+import { storedText } from './support/storedText';
 import { setVisibility } from './support/visibility';
 
 const option = (page, group, name) =>
@@ -28,7 +30,7 @@ test('Setup shows where to stand for each choice, and remembers the choices', as
   expect(pictures.size).toBe(4);
   await expect(page.getByText('Your left leg tracks best.')).toBeVisible();
 
-  await expect.poll(async () => [...(await readStorage(page)).values()].join()).toContain('"back"');
+  await expect.poll(() => storedText(page)).toContain('"back"');
   await page.reload();
   for (const [group, name] of choices) await expect(option(page, group, name)).toBeChecked();
 });
@@ -63,7 +65,7 @@ test('a camera that another program holds is reported as unavailable', async ({ 
     `navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('', 'NotReadableError'))`,
   );
   await page.goto('/setup?kickType=side');
-  await buttonOf(page, 'Start').click();
+  await press(page, 'Start');
   await expect(page.getByRole('heading', { name: 'No camera is available' })).toBeVisible();
 });
 
@@ -71,17 +73,17 @@ test.describe('with the camera refused', () => {
   test.use({ permissions: [] });
   test.beforeEach(async ({ page }) => {
     await page.goto('/setup?kickType=side');
-    await buttonOf(page, 'Start').click();
+    await press(page, 'Start');
     await expect(page.getByRole('heading', { name: 'Camera access is off' })).toBeVisible();
   });
 
   test('no session starts, and the screen says how to allow the camera', async ({ page }) => {
     expect(page.workers()).toEqual([]);
     await expectAccessible(page);
-    await buttonOf(page, 'Open Settings').click();
+    await press(page, 'Open Settings');
     await expect(page.getByRole('dialog')).toContainText('set Camera to Allow');
-    await buttonOf(page, 'OK').click();
-    await buttonOf(page, 'Try again').click();
+    await press(page, 'OK');
+    await press(page, 'Try again');
     await expect(page.getByRole('alert')).toHaveText('The camera still cannot be used');
   });
 
@@ -94,7 +96,7 @@ test.describe('with the camera refused', () => {
   });
 
   test('a sample breakdown is on offer', async ({ page }) => {
-    await buttonOf(page, 'See a sample breakdown').click();
+    await press(page, 'See a sample breakdown');
     await expect(page).toHaveURL(/\/replay\/sample$/);
   });
 });

@@ -3,9 +3,10 @@ import { expect } from '@playwright/test';
 import { DRILL_FORMAT } from '@/features/drills/domain/drillFormat';
 import { encodeRecord, keyOf } from '@/infrastructure/storage/recordFormat';
 
+import { buttonOf, press } from './support/controls';
 import { fakeSpeech } from './support/fakeSpeech';
 import { endSession, pressStart, summaryKicksOf } from './support/sessionFlow';
-import { buttonOf, expectAccessible, frontKick, test } from './support/sessionTest';
+import { expectAccessible, frontKick, test } from './support/sessionTest';
 import { seedApp, writeStorage } from './support/storage';
 
 const WEAK = frontKick({ chamberDeg: 110 });
@@ -35,7 +36,7 @@ test('Summary gives the totals, the change since last time and the kick to work 
   );
   await expectAccessible(page);
 
-  await buttonOf(page, /Chamber was weakest in 2 of 3 kicks/).click();
+  await press(page, /Chamber was weakest in 2 of 3 kicks/);
   await expect(page).toHaveURL(`/replay/${session.kicks[1].id}`);
   await page.goBack();
   await summaryKicksOf(page).last().click();
@@ -45,14 +46,14 @@ test('Summary gives the totals, the change since last time and the kick to work 
 test('every kick of a long session can be reached', async ({ page }) => {
   const [session] = await seedApp(page, [sessionOf(Array(70).fill(FAIR))]);
   await page.goto(`/summary/${session.id}`);
-  await buttonOf(page, 'Show more (20 left)').click();
+  await press(page, 'Show more (20 left)');
   await expect(summaryKicksOf(page)).toHaveCount(70);
 });
 
 test('a link to an unknown session says so and leads Home', async ({ page }) => {
   await page.goto('/summary/unknown');
   await expect(page.getByText('This session has no kicks')).toBeVisible();
-  await buttonOf(page, 'Done').click();
+  await press(page, 'Done');
   await expect(buttonOf(page, /^Side kick/)).toBeVisible();
 });
 
@@ -85,7 +86,7 @@ test('a drill is picked in Setup, followed in Session and completed in Summary',
 
   await endSession(page);
   await expect(page.getByRole('heading', { name: 'Drill complete' })).toBeVisible();
-  await buttonOf(page, 'Kick again').click();
+  await press(page, 'Kick again');
   await expect(buttonOf(page, 'Start')).toBeVisible();
   await expect(page.getByRole('checkbox')).toHaveCount(0);
 });

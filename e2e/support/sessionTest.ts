@@ -26,9 +26,6 @@ export function frontKick(options: Partial<KickerOptions> = {}) {
   return { ...clip, scored: analyzeFrames(clip.frames, clip.width / clip.height, 'front_snap').kicks[0] };
 }
 
-export const buttonOf = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-
 /** Watches the camera streams that the page opens. The result counts those that are running. */
 export async function watchStreams(page: Page) {
   await page.addInitScript(`{
