@@ -1,0 +1,28 @@
+import { analyzeFrames, drawKick, type KickType } from '@/features/kick';
+import { lerp } from '@/shared/utils/numbers';
+
+const STEPS = 200;
+
+/** Draws a kick that the real rules give exactly `score`, by making a clean kick sloppier until they do. */
+export function drawKickScoring(score: number, kickType: KickType) {
+  const draw = (step: number) =>
+    drawKick({
+      kickType,
+      chamberDeg: lerp(45, 100, step / STEPS),
+      extensionDeg: lerp(175, 145, step / STEPS),
+      driftPct: lerp(0, 9, step / STEPS),
+      snapMs: lerp(150, 450, step / STEPS),
+    });
+  const scoreAt = (step: number) => {
+    const { frames, width, height } = draw(step);
+    return analyzeFrames(frames, width / height, kickType).kicks[0].score;
+  };
+  let [better, worse] = [0, STEPS];
+  while (worse - better > 1) {
+    const middle = Math.floor((better + worse) / 2);
+    if (scoreAt(middle) > score) better = middle;
+    else worse = middle;
+  }
+  if (scoreAt(worse) !== score) throw new Error(`No drawn ${kickType} kick scores ${score}.`);
+  return draw(worse);
+}
