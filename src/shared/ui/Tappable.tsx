@@ -1,4 +1,11 @@
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { OPACITY } from '@/theme';
 
@@ -7,10 +14,18 @@ export interface TappableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** A button with no look of its own, except that it shows when it is pressed or disabled. */
-export function Tappable({ style, disabled, ...pressable }: TappableProps) {
+export function Tappable({ role = 'button', style, disabled, ...pressable }: TappableProps) {
+  /** react-native-web lets Space press only a button, and not a radio, checkbox, switch or tab. */
+  function onKeyDown(event: KeyboardEvent & { currentTarget: HTMLElement }) {
+    if (event.key !== ' ' || role === 'button') return;
+    event.preventDefault();
+    if (!event.repeat) event.currentTarget.click();
+  }
+
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...Platform.select({ web: { onKeyDown } })}
       {...pressable}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}

@@ -1,5 +1,5 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-switch';
 
 import { updateProfile, useProfile } from '@/features/settings';
@@ -13,21 +13,11 @@ const KNOB = 22;
 export function CoachModeSwitch() {
   const palette = usePalette();
   const { coachMode } = useProfile();
-  const toggle = () => updateProfile({ coachMode: !coachMode });
-
-  /** In the browser, Space presses only what has the role of a button. */
-  function onKeyDown(event: KeyboardEvent) {
-    if (event.key !== ' ') return;
-    event.preventDefault();
-    if (!event.repeat) toggle();
-  }
-
   return (
     <Row
       role="switch"
       aria-checked={coachMode}
-      onPress={toggle}
-      {...Platform.select({ web: { onKeyDown } })}
+      onPress={() => updateProfile({ coachMode: !coachMode })}
       leading={<Tile icon={ClipboardList} />}
       title="Coach mode"
       meta="Adds the Coach tab"
