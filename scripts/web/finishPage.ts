@@ -1,21 +1,12 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { buildSync } from 'esbuild';
-
 import { PALETTES } from '@/theme/colors';
 
-import { PACKAGE_ROOT } from '../../cli/packageRoot';
 import { description } from '../../package.json';
 
 /** Gives the exported page the theme's colours before any script runs, its manifest and its service worker. */
 export function finishPage(folder: string): void {
-  buildSync({
-    entryPoints: [join(PACKAGE_ROOT, 'src/infrastructure/offline/keepOffline.ts')],
-    outdir: folder,
-    bundle: true,
-    minify: true,
-  });
   const head = [
     `<meta name="description" content="${description}">`,
     ...Object.entries(PALETTES).flatMap(([scheme, { background }]) => {
@@ -27,7 +18,7 @@ export function finishPage(folder: string): void {
     }),
     '<link rel="manifest" href="/manifest.json">',
     '<link rel="apple-touch-icon" href="/icon-192.png">',
-    '<script src="/keepOffline.js" defer></script>',
+    `<script>addEventListener('load', () => navigator.serviceWorker?.register('/sw.js'))</script>`,
     '</head>',
   ];
   const page = join(folder, 'index.html');

@@ -1,9 +1,10 @@
 import * as liteRt from '@litertjs/core';
+import { version } from '@litertjs/core/package.json';
 
 /** Starts LiteRT.js in a worker, on several threads where the page's headers and the browser allow it. */
 export async function startLiteRt(): Promise<typeof liteRt> {
   // An isolated page starts its workers from blobs, against which no relative URL resolves.
-  const folder = `${location.origin}/litert/`;
+  const folder = `${location.origin}/litert/${version}/`;
   const threads = crossOriginIsolated && (await liteRt.supportsFeature('relaxedSimd'));
   Object.assign(self, {
     Module: {
