@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
 import { analyzeFrames, coachingFor, drawKick, METRIC_NAMES, METRICS } from '@/features/kick';
@@ -76,13 +76,13 @@ test('the numbers on screen are the saved ones, and the points add up', async ({
     `Knee opened to ${Math.round(extensionDeg)}°, aim for 175°`,
     `Hips turned ${Math.round(hipTurnDeg)}°, aim for 0–20°`,
     `Foot slid ${Number(driftPct.toFixed(1))}% of your height, aim for 0%`,
-    `Came back in ${Math.round(snapMs)} ms, aim for 150 ms`,
+    `Came back in ${Math.round(snapMs)} ms, aim for 150\u00A0ms`,
   ];
   let lost = 0;
   for (const [i, metric] of METRICS.entries()) {
     const [subscore, , sentence, cost] = (await rowOf(page, metric).innerText()).split('\n');
     expect([Number(subscore), sentence]).toEqual([kick.subscores[metric], sentences[i]]);
-    lost += Number(cost.replace('−', ''));
+    lost += parseInt(cost.replace('−', ''));
   }
   expect(lost).toBe(100 - kick.score);
 
@@ -250,7 +250,7 @@ test('Compare lays the best over a kick, and the next best over the best', async
   await press(page, 'Compare with your best');
   await expect(page.getByTestId('figure-ghost')).toBeInViewport();
   await expect(page.getByText(`The blue ghost is your best: ${best.score}`)).toBeVisible();
-  await expectFrame(page, loose.peakFrame);
+  await expectFrame(page, loose.chamberFrame);
   const behind = best.subscores.chamber - loose.subscores.chamber;
   await expect(rowOf(page, 'chamber')).toContainText(
     `−${behind} against your best (${best.subscores.chamber})`,

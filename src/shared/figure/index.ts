@@ -1,8 +1,8 @@
-export { BODY_PARTS, bodyColors } from './bodyColors';
+export { bodyColors } from './bodyColors';
 export { bodyPaths, legPath, shinPath, silhouettePath } from './bodyPaths';
 export { BodyShape } from './BodyShape';
 export { capsule } from './capsule';
-export type { Body, BodyPart, Box, Placement, Point } from './figure.types';
+export type { Body, BodyPart, Box, Point } from './figure.types';
 export { fitBodies } from './fitBodies';
 export { placeBody } from './placeBody';
 export { bearingRad, between, gap, placePoint, polar, RAD_PER_DEG, xy } from './points';

@@ -36,7 +36,7 @@ export function Breakdown({ kick, clip, comparison, comparing, onCompare }: Brea
 
   const focus = picked ?? (ghost ? null : weakest);
   const frameOf = (metric: Metric | null) => (metric ? scene.corrections[metric].frame : kick.peakFrame);
-  const playback = usePlayback(scene.track.timesMs, frameOf(focus), settings);
+  const playback = usePlayback(scene.track.timesMs, frameOf(weakest), settings);
   const { glideTo } = playback;
   useReplayKeys(playback);
 
@@ -50,7 +50,7 @@ export function Breakdown({ kick, clip, comparison, comparing, onCompare }: Brea
     onCompare(!comparing);
     if (!comparison?.clip) return;
     setPicked(null);
-    glideTo(frameOf(comparing ? weakest : null));
+    glideTo(frameOf(weakest));
     scrollToTop();
   }
 

@@ -58,7 +58,12 @@ export function KeyPoses({ kick, scene, current, onPick }: KeyPosesProps) {
             ]}
           >
             <SmallPose kick={kick} scene={scene} frame={frame} />
-            <Typography variant="caption" color={chosen ? 'brand' : 'text'} style={styles.name}>
+            <Typography
+              variant="caption"
+              color={chosen ? 'brand' : 'text'}
+              maxFontSizeMultiplier={1.6}
+              style={styles.name}
+            >
               {name} {angle}
             </Typography>
           </Tappable>
@@ -78,5 +83,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.xs,
   },
-  name: { textAlign: 'center' },
+  name: { maxWidth: '100%', textAlign: 'center' },
 });

@@ -1,7 +1,6 @@
 import { METRICS, type Metric } from '@/features/kick';
 import { Section } from '@/shared/ui/Section';
 import { Typography } from '@/shared/ui/Typography';
-import { counted } from '@/shared/utils/wording';
 
 import type { Comparison, ShownKick } from '../domain/replay.types';
 import { pointsLost } from '../domain/score/pointsLost';
@@ -17,10 +16,7 @@ interface MetricListProps {
 
 export function MetricList({ kick, comparison = null, focus, onPick }: MetricListProps) {
   const lost = pointsLost(kick);
-  const total =
-    kick.score < 100
-      ? `100 less ${counted(100 - kick.score, 'point')} makes ${kick.score}.`
-      : 'No points lost.';
+  const total = `This kick lost ${100 - kick.score} of 100 points.`;
   return (
     <Section title="The score, explained">
       <Typography variant="meta" color="secondary">

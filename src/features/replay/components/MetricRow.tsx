@@ -6,6 +6,7 @@ import { Row } from '@/shared/ui/Row';
 import { Tile } from '@/shared/ui/Tile';
 import { Typography } from '@/shared/ui/Typography';
 import { counted, signed } from '@/shared/utils/wording';
+import { SPACE } from '@/theme';
 
 import type { Comparison, ShownKick } from '../domain/replay.types';
 import { describeMeasure } from '../domain/score/describeMeasure';
@@ -19,10 +20,12 @@ interface MetricRowProps {
   onPress?(): void;
 }
 
+const unbroken = (words: string) => words.replace(' ', '\u00A0');
+
 export function MetricRow({ kick, metric, lost, comparison, selected, onPress }: MetricRowProps) {
   const subscore = kick.subscores[metric];
   const { measured, target } = describeMeasure(kick, metric);
-  const sentence = subscore === 100 ? `${measured}, on target` : `${measured}, aim for ${target}`;
+  const sentence = subscore === 100 ? `${measured}, on target` : `${measured}, aim for ${unbroken(target)}`;
   const theirs = comparison?.kick.subscores[metric] ?? 0;
   const difference = comparison && `${signed(subscore - theirs)} against ${comparison.name} (${theirs})`;
   const spoken = [
@@ -36,7 +39,7 @@ export function MetricRow({ kick, metric, lost, comparison, selected, onPress }:
       aria-label={spoken.filter(Boolean).join('. ')}
       leading={
         <Tile>
-          <Typography variant="heading" color="brand">
+          <Typography variant="heading" color="brand" maxFontSizeMultiplier={1.3}>
             {subscore}
           </Typography>
         </Tile>
@@ -45,18 +48,15 @@ export function MetricRow({ kick, metric, lost, comparison, selected, onPress }:
       meta={sentence}
       selected={selected}
       onPress={onPress}
-      trailing={
-        <View style={styles.cost}>
-          <Typography variant="heading" color={lost ? 'text' : 'good'}>
-            {lost ? signed(-lost) : 0}
-          </Typography>
-          <Typography variant="caption" color="secondary">
-            {lost === 1 ? 'point' : 'points'}
-          </Typography>
-        </View>
-      }
     >
-      <ProgressBar share={subscore / 100} color={subscore >= CLEAN_SUBSCORE ? 'good' : 'brand'} />
+      <View style={styles.cost}>
+        <View style={styles.bar}>
+          <ProgressBar share={subscore / 100} color={subscore >= CLEAN_SUBSCORE ? 'good' : 'brand'} />
+        </View>
+        <Typography variant="label" color={lost ? 'text' : 'good'} style={styles.points}>
+          {lost ? `−${counted(lost, 'point')}` : '0 points lost'}
+        </Typography>
+      </View>
       {difference && (
         <Typography variant="caption" color="compare">
           {difference}
@@ -66,4 +66,8 @@ export function MetricRow({ kick, metric, lost, comparison, selected, onPress }:
   );
 }
 
-const styles = StyleSheet.create({ cost: { minWidth: 38, alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  cost: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  bar: { flexGrow: 1, flexBasis: SPACE.xxl },
+  points: { minWidth: 88, textAlign: 'right' },
+});

@@ -8,6 +8,9 @@ import { ScreenFrame } from '@/shared/ui/ScreenFrame';
 import { Typography } from '@/shared/ui/Typography';
 import { SIZE, SPACE } from '@/theme';
 
+/** The bar never scrolls away, so it may not grow to fill the screen. */
+const BAR_TEXT_GROWTH = 1.4;
+
 const ScrollToTop = createContext(() => {});
 
 /** Brings the picture back into view. */
@@ -35,10 +38,10 @@ export function ReplayFrame({ kickId, eyebrow, title, actions, children }: Repla
       <View style={[styles.column, styles.bar]}>
         <BackButton home="/history" />
         <View style={styles.titles}>
-          <Typography variant="eyebrow" color="brand">
+          <Typography variant="eyebrow" color="brand" maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
             {eyebrow}
           </Typography>
-          <Typography variant="label" role="heading" aria-level={1}>
+          <Typography variant="label" role="heading" aria-level={1} maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
             {title}
           </Typography>
         </View>

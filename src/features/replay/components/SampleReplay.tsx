@@ -12,7 +12,7 @@ const [FAULTY] = SAMPLE_KICKS;
 /** A drawn kick with a common fault, and a clean one to compare it with. */
 export function SampleReplay() {
   const [sample] = useState(() => drawFootage(FAULTY));
-  const [clean] = useState(() => drawFootage({ kickType: FAULTY.kickType }));
+  const [clean] = useState(() => drawFootage({ kickType: FAULTY.kickType, kickHeightDeg: 106 }));
   const [comparing, setComparing] = useState(false);
   const { kick } = sample;
   return (

@@ -25,7 +25,7 @@ export function Verdict({ kick }: { kick: ShownKick }) {
   return (
     <View role="status" style={styles.verdict}>
       <View accessible style={styles.score}>
-        <Typography variant="score" testID="score">
+        <Typography variant="score" maxFontSizeMultiplier={1.2} testID="score">
           {kick.score}
         </Typography>
         <Typography variant="caption" color="secondary" style={styles.outOf}>

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 
 import type { Playback } from '../hooks/usePlayback';
 
@@ -18,7 +18,7 @@ export function useReplayKeys(playback: Playback): void {
   const inFront = useIsFocused();
   const act = useEffectEvent((frames?: number) => (frames ? playback.step(frames) : playback.toggle()));
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!inFront) return;
     const listening = new AbortController();
     const options = { capture: true, signal: listening.signal };

@@ -76,7 +76,7 @@ export function Stage({ kick, scene, focus, timeMs, liveFrame, label }: StagePro
           {(['kickingLeg', 'nearArm'] as const).map((part) => (
             <LivePath key={part} moment={moment} part={part} fill={colors[part]} />
           ))}
-          {scene.ghost && <LivePath moment={moment} part="ghost" fill={palette.compare} fillOpacity={0.45} />}
+          {scene.ghost && <LivePath moment={moment} part="ghost" fill={palette.compare} fillOpacity={0.4} />}
         </Svg>
         {!correction?.behind && correctedLeg}
         {focus && correction && (

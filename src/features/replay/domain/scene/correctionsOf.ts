@@ -32,14 +32,15 @@ export function correctionsOf({ kick, clip }: Footage, { bodies }: Track): Recor
     const real = bodies[frame].kickingLeg;
     const leg = subscores[metric] < 100 ? correct(real) : null;
     if (!leg) return { frame, joint: real[1], leg, arrow: null };
-    const hidden = [0.25, 0.5, 0.75].some(
-      (share) => gap(between(real[0], real[1], share), leg[2]) < THIGH_RADIUS * size,
-    );
+    const shinOnly = metric !== 'snap';
+    const hidden =
+      shinOnly &&
+      [0.25, 0.5, 0.75].some((share) => gap(between(real[0], real[1], share), leg[2]) < THIGH_RADIUS * size);
     return {
       frame,
       joint: real[1],
       leg,
-      shinOnly: metric !== 'snap',
+      shinOnly,
       behind: hidden ? undefined : 'kickingLeg',
       arrow: swingArrow(real, leg, size),
     };
