@@ -10,7 +10,7 @@ import { DistantText } from './DistantText';
 import { Panel } from './Panel';
 
 export function StatusLine({ framing, tooSlow }: { framing: Framing | null; tooSlow: boolean }) {
-  const message = tooSlow ? TOO_SLOW.title : framing ? FRAMING_MESSAGES[framing] : 'Starting camera…';
+  const message = tooSlow ? TOO_SLOW.title : framing ? FRAMING_MESSAGES[framing] : 'Getting ready…';
   const ground = tooSlow ? 'tint' : framing === 'ready' ? 'good' : 'text';
   useAnnouncement(message);
   return (

@@ -6,7 +6,7 @@ import type { Pace } from './guide.types';
 /** Below this, over a third of real kicks get another cue than they do at 30 frames a second. */
 const TOO_SLOW_FPS = 7;
 /** Higher, so that a device on the limit is not told one thing and then the other. */
-const RECOVERED_FPS = 8;
+const RECOVERED_FPS = 9;
 /** Enough frames that a model's slow first runs, or one stall, decide nothing. */
 const FRAMES_JUDGED = { least: 8, most: 24 };
 
