@@ -22,13 +22,14 @@ const TITLES = { denied: 'Camera access is off', unavailable: 'No camera is avai
 export function CameraDeniedScreen() {
   const { access } = useLocalSearchParams();
   const problem = access === 'unavailable' ? 'unavailable' : 'denied';
+  const isDenied = problem === 'denied';
   const [notice, setNotice] = useState<'noSettings' | 'stillRefused' | null>(null);
 
   // Back from Settings. A camera that was only busy reads as granted, so that takes "Try again".
   useFocusEffect(() => {
     const onChecked = (now: CameraAccess) => now === 'granted' && goBack();
     const appState = AppState.addEventListener('change', (next) => {
-      if (next === 'active' && problem === 'denied') void cameraPermission.check().then(onChecked);
+      if (next === 'active' && isDenied) void cameraPermission.check().then(onChecked);
     });
     return () => appState.remove();
   });
@@ -46,8 +47,12 @@ export function CameraDeniedScreen() {
       width="form"
       footer={
         <>
-          <Button label="Open Settings" onPress={() => openSettings().catch(() => setNotice('noSettings'))} />
-          <Button kind="secondary" label="Try again" onPress={tryAgain} />
+          <Button
+            kind={isDenied ? 'primary' : 'secondary'}
+            label="Open Settings"
+            onPress={() => openSettings().catch(() => setNotice('noSettings'))}
+          />
+          <Button kind={isDenied ? 'secondary' : 'primary'} label="Try again" onPress={tryAgain} />
           <Button kind="quiet" label="See a sample breakdown" onPress={() => router.push('/replay/sample')} />
         </>
       }

@@ -4,7 +4,7 @@ import type { KickType } from '@/features/kick';
 import { OTHER_SIDE } from '@/features/pose';
 import type { Preferences } from '@/features/settings';
 import { Typography } from '@/shared/ui/Typography';
-import { RADIUS, SPACE, usePalette } from '@/theme';
+import { RADIUS, SPACE, TYPE, usePalette } from '@/theme';
 
 import { bestTrackedLeg } from '../../domain/bestTrackedLeg';
 import { PlacementPicture } from './PlacementPicture';
@@ -41,5 +41,5 @@ export function PlacementCard({ kickType, preferences }: { kickType: KickType; p
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm },
   picture: { borderRadius: RADIUS.card, overflow: 'hidden', aspectRatio: 16 / 9 },
-  lead: { fontSize: 15 },
+  lead: { fontSize: TYPE.body.fontSize },
 });

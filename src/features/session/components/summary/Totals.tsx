@@ -7,7 +7,7 @@ import { RADIUS, SPACE, usePalette } from '@/theme';
 export function Totals({ session, isPersonalBest }: { session: Session; isPersonalBest: boolean }) {
   const palette = usePalette();
   const totals = [
-    { name: 'Kicks', value: session.kicks.length },
+    { name: session.kicks.length === 1 ? 'Kick' : 'Kicks', value: session.kicks.length },
     { name: 'Average', value: Math.round(averagesOf(session.kicks).score) },
     {
       name: isPersonalBest ? 'Personal best' : 'Best',
