@@ -4,7 +4,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { analyzeFrames, coachingFor, drawKick, METRIC_NAMES, METRICS } from '@/features/kick';
 
 import { buttonOf, press } from './support/controls';
-import { dragScrubber, liveFrameOf, scrubberOf } from './support/replayScreen';
+import { liveFrameOf, scrubberOf } from './support/replayScreen';
 import { scriptPose } from './support/scriptedPose';
 import { counterOf, endSession, startSession, summaryKicksOf } from './support/sessionFlow';
 import { readStorage, seedApp, writeStorage } from './support/storage';
@@ -195,11 +195,13 @@ test('looping plays on past the end, and neither it nor a drag renders anything'
   await passes((frame) => frame > last - 5);
   expect(await commits()).toBe(whilePlaying);
 
-  await dragScrubber(page, [0.5, 0.01], 10);
+  await scrubberOf(page).hover();
+  const { x, y, width } = await scrubberOf(page).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + 2, y + 20, { steps: 10 });
   await expect(buttonOf(page, 'Play')).toBeVisible();
   await passes((frame) => frame === 0);
   const whileDragging = await commits();
-  const { x, y, width } = await scrubberOf(page).boundingBox();
   await page.mouse.move(x + width, y + 20, { steps: 30 });
   await passes((frame) => frame === last);
   expect(await commits()).toBe(whileDragging);
