@@ -3,7 +3,7 @@ import type { PoseFrame } from '@/features/pose';
 import { toPose } from './body/toPose';
 import { createLowSwingCounter } from './detection/createLowSwingCounter';
 import { isSameBody } from './detection/isSameBody';
-import { changesLeg, extendLift, landingMs, type Lift } from './detection/lift';
+import { changesLeg, extendLift, isOver, landingMs, type Lift } from './detection/lift';
 import { sight, type Sighting } from './detection/sight';
 import { discardEvent } from './discardEvent';
 import { judgeLift } from './judgeLift';
@@ -31,9 +31,8 @@ export function createKickAnalyzer(kickType: KickType): KickAnalyzer {
     const toMs = landingMs(lift, lastMs);
     lift = null;
     ready = toMs !== null;
-    lowSwings.reset();
-    if (toMs !== null) return judgeLift(recent, { fromMs, toMs }, aspect, kickType);
-    return reason ? [discardEvent(reason, fromMs, recent)] : [];
+    if (toMs !== null) return lowSwings.review(judgeLift(recent, { fromMs, toMs }, aspect, kickType));
+    return lowSwings.review(reason ? [discardEvent(reason, fromMs, recent)] : []);
   }
 
   function forget(reason?: DiscardReason): KickEvent[] {
@@ -45,25 +44,22 @@ export function createKickAnalyzer(kickType: KickType): KickAnalyzer {
 
   /** What time alone ends. It looks at no new frame, so an empty frame and a missing one act alike. */
   function passTime(tMs: number): KickEvent[] {
-    const last = recent[recent.length - 1];
-    if (!last) return [];
-    if (tMs - last.tMs > LOST.unseenMs) return forget('lost');
-    if (!lift) return [];
-    const landedMs = landingMs(lift, last.tMs);
-    if (landedMs !== null) return tMs - landedMs >= KICK.settleMs ? endLift() : [];
-    return (lift.rest ?? last).tMs - lift.fromMs > KICK.maxMs ? endLift('long') : [];
+    if (!recent.length) return [];
+    const lastMs = recent[recent.length - 1].tMs;
+    const events = lift && isOver(lift, lastMs, tMs) ? endLift('long') : [];
+    return tMs - lastMs > LOST.unseenMs ? [...events, ...forget('lost')] : events;
   }
 
   function see(seen: Sighting): KickEvent[] {
     const events = lift && changesLeg(lift, seen) ? endLift() : [];
     recent.push(seen);
+    while (!lift && seen.tMs - recent[0].tMs > KICK.historyMs) recent.shift();
     if (lift || (ready && seen.level === 'up')) {
       lift = extendLift(lift, seen);
       return events;
     }
-    while (seen.tMs - recent[0].tMs > KICK.historyMs) recent.shift();
     ready = seen.level !== 'up';
-    return ready && lowSwings.push(seen, aspect) ? [discardEvent('low', seen.tMs, recent)] : [];
+    return ready ? [...events, ...lowSwings.push(seen, aspect)] : events;
   }
 
   function push(frame: PoseFrame, frameAspect: number): KickEvent[] {

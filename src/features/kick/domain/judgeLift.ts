@@ -3,6 +3,7 @@ import { cutClip } from './cutClip';
 import { countLostFrames } from './detection/countLostFrames';
 import { findSwing } from './detection/findSwing';
 import { isHeadOn } from './detection/isHeadOn';
+import { isLegOut } from './detection/isLegOut';
 import type { Sighting } from './detection/sight';
 import { discardEvent } from './discardEvent';
 import type { DiscardReason, KickEvent, KickType } from './kick.types';
@@ -31,8 +32,14 @@ export function judgeLift(
   if (durationMs > KICK.maxMs) return discard('long');
 
   const measured = measureSwing(take, swing);
-  if (measured.measures.extensionDeg <= TARGETS.extensionDeg.worst) return discard('bent');
-  if (kickType !== 'front_snap' && isHeadOn(take, take.timesMs[measured.peakFrame])) return discard('headOn');
+  const headOn = kickType !== 'front_snap' && isHeadOn(take, take.timesMs[measured.peakFrame]);
+  if (measured.measures.extensionDeg <= TARGETS.extensionDeg.worst) {
+    const inLift = sightings.filter(({ tMs }) => tMs >= lift.fromMs);
+    // A leg that points at the camera reads as bent, but no knee lift takes the foot above the hips.
+    if (headOn && inLift.some(({ foot, hips }) => foot.y < hips.y)) return discard('headOn');
+    return discard(inLift.some((seen) => isLegOut(seen, aspect)) ? 'low' : 'bent');
+  }
+  if (headOn) return discard('headOn');
 
   const grade = gradeKick(measured.measures, kickType);
   const kick = { side: take.side, ...grade, durationMs, aspect, ...cutClip(take, swing.first, measured) };

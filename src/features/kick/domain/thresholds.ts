@@ -27,6 +27,8 @@ export const KICK = {
   historyMs: 700,
   /** A straight leg needs 60° to bring its ankle to knee height, while a stride or a stance stays near 30°. */
   minThighDeg: 45,
+  /** Up the support shin, once perspective is undone. A high phone's tilt lifts a far foot to about 0.7. */
+  minFootHeightInSpace: 0.9,
   /** A foot on the floor is about 0.5 below the hips, and still 0.3 in a deep stance. */
   minFootBelowHips: 0.2,
   /** Twice the model's jitter on a foot at rest. */
@@ -55,11 +57,14 @@ export const LOST = {
 export const LOW = {
   /** Walking swings the whole leg less than this. */
   minLegDeg: 35,
+  /** A kick opens the knee at least this far in the picture, and a knee lift does not. */
+  minKneeDeg: 140,
   /** A third of the shin: the foot is clearly off the floor. */
   minFootRise: 0.07,
   /** The support foot is under the hips, which rules out lunges and wide stances. */
   maxSupportOffset: 0.13,
-  /** A leg that stays out for longer is stretching. */
+  /** A runner's leg is out for less, and one that stays out for longer is stretching. */
+  minMs: 80,
   maxMs: 1000,
   /** One could be a stumble. Two close together are someone trying to kick. */
   swings: 2,
@@ -96,8 +101,8 @@ export const DEPTH = {
   /** The error of the model's depth, about 6 cm, and of a bone's length in the picture. */
   noise: 0.035,
   boneNoise: 0.01,
-  /** Bone lengths that vary this much within a kick earn full doubt. The model's vary by 0.01 to 0.04. */
-  fullDoubt: 0.008,
+  /** Bone lengths that vary this much within a kick earn full doubt. The model's vary by several times more. */
+  fullDoubt: 0.004,
   /** About one frame each way. Only depth is smoothed: smoothing the picture's coordinates blunts the peak. */
   smoothMs: 40,
   /** The knee's hinge is read from this far either side, which takes in the chamber and the recoil. */
@@ -105,12 +110,22 @@ export const DEPTH = {
   /** The error of a bend seen in the picture, over that of one seen in depth. */
   errorRatio: 0.15,
   /** Depth noise alone bends a straight leg by up to this. */
-  phantomBendDeg: 25,
+  phantomBendDeg: 30,
+  /** Toward a right angle that noise stops mattering, and the bend is taken as it is read. */
+  certainBendDeg: 100,
+  /** The heel meets the seat. */
+  tightestKneeDeg: 25,
+  /** Two straight legs can look this much unlike in length. */
+  legLengthSlack: 0.03,
 };
 
 export const MEASURE = {
   /** Knee angles this close to the top cannot be told apart in the model's output. */
   plateauDeg: 10,
+  /** In choosing the peak, 0.04 less reach counts as 10° of bend: each is about the model's jitter. */
+  degPerReach: 250,
+  /** A foot that gets this far sideways of its hip has kicked across the picture: seven tenths of a leg. */
+  acrossReach: 0.35,
   /** The peak frame trades nearness in time against straightness at this rate. */
   peakMsPerDeg: 2,
   /** The most that reading between frames may add to the best frame: a fast snap at 20 fps needs this much. */
@@ -118,11 +133,13 @@ export const MEASURE = {
   /** Less refolding than this is jitter. */
   minBendDeg: 5,
   /** The spans over which jitter is averaged. The hips are close together, so their line is the noisiest. */
-  hipsMs: 100,
+  hipsMs: 130,
   aimMs: 150,
-  driftMs: 100,
+  driftMs: 140,
   /** A propped phone that shows a whole body tilts less than this. */
   maxTiltDeg: 25,
+  /** A body leans this much by itself, and the model adds a lean of its own. */
+  leanDeg: 3,
   /** Foot speed is taken over two frames at 30 fps, which is one at 15, so that both agree. */
   speedMs: 67,
 };

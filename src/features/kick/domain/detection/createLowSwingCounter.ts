@@ -1,47 +1,40 @@
-import { JOINTS, OTHER_SIDE } from '@/features/pose';
-
-import { inSpace } from '../body/perspective';
-import { angleDeg, DOWN, minus } from '../body/vector';
+import type { Period } from '../body/pose.types';
+import type { KickEvent } from '../kick.types';
 import { LOW } from '../thresholds';
+import { isLegOut } from './isLegOut';
 import type { Sighting } from './sight';
 
-/** A whole leg swung out with its foot off the floor, while the other leg carries the weight. */
-function isLegOut({ points, side, height, confident }: Sighting, aspect: number): boolean {
-  const [leg, support] = [JOINTS[side], JOINTS[OTHER_SIDE[side]]];
-  const at = (point: number) => inSpace(points[point], aspect);
-  return (
-    confident &&
-    points[support.ankle].y - points[leg.ankle].y > LOW.minFootRise * height &&
-    Math.abs(points[support.ankle].x - points[support.hip].x) < LOW.maxSupportOffset * height &&
-    [leg.knee, leg.ankle].every(
-      (point) => angleDeg({ ...minus(at(point), at(leg.hip)), z: 0 }, DOWN) > LOW.minLegDeg,
-    )
-  );
-}
-
-/** Counts kicking swings that stay below the knee. */
+/** Counts kicking swings that stay below the knee, and reports every second one as a `low` discard. */
 export function createLowSwingCounter() {
-  let outSinceMs: number | null = null;
-  let endsMs: number[] = [];
+  let out: Period | null = null;
+  let swingsMs: number[] = [];
+
+  function count(tMs: number): KickEvent[] {
+    swingsMs = [...swingsMs.filter((earlierMs) => Math.abs(tMs - earlierMs) <= LOW.withinMs), tMs];
+    if (swingsMs.length < LOW.swings) return [];
+    swingsMs = [];
+    return [{ type: 'discard', discard: { tMs, reason: 'low' } }];
+  }
 
   return {
-    /** True when this sighting ends the swing that earns a hint. */
-    push(seen: Sighting, aspect: number): boolean {
+    /** Takes each sighting outside a lift. */
+    push(seen: Sighting, aspect: number): KickEvent[] {
       if (isLegOut(seen, aspect)) {
-        outSinceMs ??= seen.tMs;
-        return false;
+        out = { fromMs: out?.fromMs ?? seen.tMs, toMs: seen.tMs };
+        return [];
       }
-      if (outSinceMs === null || seen.level !== 'down') return false;
-      const swung = seen.tMs - outSinceMs <= LOW.maxMs;
-      outSinceMs = null;
-      if (swung) endsMs = [...endsMs.filter((tMs) => seen.tMs - tMs <= LOW.withinMs), seen.tMs];
-      if (endsMs.length < LOW.swings) return false;
-      endsMs = [];
-      return true;
+      if (!out || seen.level !== 'down') return [];
+      const { fromMs, toMs } = out;
+      out = null;
+      return toMs - fromMs >= LOW.minMs && toMs - fromMs <= LOW.maxMs ? count(fromMs) : [];
     },
-    reset(): void {
-      outSinceMs = null;
-      endsMs = [];
+    /** Takes what a lift came to. One that opened only below the knee is counted, and any other starts the count again. */
+    review(events: KickEvent[]): KickEvent[] {
+      out = null;
+      const [event] = events;
+      if (event?.type === 'discard' && event.discard.reason === 'low') return count(event.discard.tMs);
+      swingsMs = [];
+      return events;
     },
   };
 }

@@ -21,7 +21,7 @@ export interface Swing {
 /** Times a lift again on the repaired poses. Null when the repairs left no kicking pose in it. */
 export function findSwing(take: Take): Swing | null {
   const { poses, timesMs, lift, kicking, support } = take;
-  const heights = poses.map((pose) => footHeight(pose, kicking, support));
+  const heights = poses.map(({ points }) => footHeight(points, kicking, support));
   const up = span(1, poses.length - 2).filter(
     (i) => timesMs[i] >= lift.fromMs && timesMs[i] < lift.toMs && isKickingPose(poses[i], take),
   );

@@ -12,10 +12,11 @@ export function isKickingPose(
   pose: Pose,
   { kicking, support, height, aspect }: Pick<Take, 'kicking' | 'support' | 'height' | 'aspect'>,
 ): boolean {
-  const at = (point: number) => inSpace(pose.points[point], aspect);
+  if (footHeight(pose.points, kicking, support) <= KNEE_HIGH) return false;
+  const points = pose.points.map((point) => inSpace(point, aspect));
   return (
-    footHeight(pose, kicking, support) > KNEE_HIGH &&
-    at(support.ankle).y - at(support.hip).y > KICK.minFootBelowHips * height &&
-    angleDeg(minus(at(kicking.knee), at(kicking.hip)), DOWN) > KICK.minThighDeg
+    footHeight(points, kicking, support) > KICK.minFootHeightInSpace &&
+    points[support.ankle].y - points[support.hip].y > KICK.minFootBelowHips * height &&
+    angleDeg(minus(points[kicking.knee], points[kicking.hip]), DOWN) > KICK.minThighDeg
   );
 }

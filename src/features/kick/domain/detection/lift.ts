@@ -13,6 +13,7 @@ export interface Lift {
   rest: Sighting | null;
 }
 
+/** Starts a lift, or carries one on. A foot that comes up again has not landed after all. */
 export function extendLift(lift: Lift | null, seen: Sighting): Lift {
   if (!lift || seen.level === 'up') {
     const leftVotes = (lift?.leftVotes ?? 0) + (seen.side === 'left' ? 1 : -1);
@@ -26,9 +27,20 @@ export function extendLift(lift: Lift | null, seen: Sighting): Lift {
   };
 }
 
-/** When the foot landed, or null while it is in the air. Perspective can keep a landed foot above mid-shin, so a still one counts. */
+/**
+ * When the foot landed, or null while it may be in the air: one last frame could be the tracker failing.
+ * Perspective can keep a landed foot above mid-shin, so a still one counts too.
+ */
 export function landingMs({ downMs, rest }: Lift, lastSeenMs: number): number | null {
-  return rest && lastSeenMs - rest.tMs >= KICK.settleMs ? Math.min(rest.tMs, downMs ?? Infinity) : downMs;
+  if (rest && lastSeenMs - rest.tMs >= KICK.settleMs) return Math.min(rest.tMs, downMs ?? Infinity);
+  return downMs === lastSeenMs ? null : downMs;
+}
+
+/** Whether the foot has settled by `nowMs`, or has been in the air for longer than any kick. */
+export function isOver(lift: Lift, lastSeenMs: number, nowMs: number): boolean {
+  const landedMs = landingMs(lift, lastSeenMs);
+  if (landedMs !== null) return nowMs - landedMs >= KICK.settleMs;
+  return (lift.rest?.tMs ?? lastSeenMs) - lift.fromMs > KICK.maxMs;
 }
 
 /** Whether the other leg is starting a kick of its own, before the first has had time to settle. */

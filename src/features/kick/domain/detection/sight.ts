@@ -32,7 +32,9 @@ export function sight(pose: Pose, aspect: number): Sighting {
   const foot = points[kicking.ankle];
   const hips = centreOf(pose, 'hip');
   const isDown =
-    footHeight(pose, kicking, support) < MID_SHIN && foot.y - hips.y > KICK.minFootBelowHips * height;
+    footHeight(points, kicking, support) < MID_SHIN && foot.y - hips.y > KICK.minFootBelowHips * height;
+  // Close to the phone the legs are below the picture, where the model only guesses at them.
+  const isUp = points[support.knee].y <= 0.5 && isKickingPose(pose, { kicking, support, height, aspect });
   return {
     tMs,
     points,
@@ -40,7 +42,7 @@ export function sight(pose: Pose, aspect: number): Sighting {
     hips,
     side,
     foot,
-    level: isKickingPose(pose, { kicking, support, height, aspect }) ? 'up' : isDown ? 'down' : 'between',
+    level: isUp ? 'up' : isDown ? 'down' : 'between',
     confident: mean(KEY_POINTS.map((point) => points[point].v)) >= LOST.minConfidence,
     footInPicture: Math.abs(foot.x) <= aspect / 2 && Math.abs(foot.y) <= 0.5,
   };

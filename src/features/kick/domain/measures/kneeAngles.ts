@@ -1,10 +1,11 @@
-import { clamp, lerp } from '@/shared/utils/numbers';
+import { clamp, lerp, rateBetween } from '@/shared/utils/numbers';
 
 import { lineOfSight } from '../body/perspective';
 import type { Take } from '../body/pose.types';
 import { cross, DEG_PER_RAD, dot, minus, unit, type Vector } from '../body/vector';
 import { pathOf } from '../series/curves';
 import { DEPTH } from '../thresholds';
+import { bendsByReach } from './bendsByReach';
 import type { LegInSpace } from './fitLegDepth';
 
 /**
@@ -23,15 +24,18 @@ function hingedSine(fold: Vector, hinge: Vector, sight: Vector, phantomSine: num
 }
 
 /**
- * The kicking knee's angle in each pose. Near straight, depth noise fakes a bend in any direction. But a knee is
- * a hinge, and the well-folded frames nearby show which way it points.
+ * The kicking knee's angle in each pose. Near straight, depth noise fakes a bend in any direction, so a bend must
+ * be backed up: by the knee's hinge, which the well-folded frames nearby show, or by a reach that falls short.
  */
-export function kneeAngles({ timesMs, aspect }: Take, legs: LegInSpace[], doubt: number): number[] {
+export function kneeAngles(take: Take, legs: LegInSpace[], doubt: number): number[] {
+  const { timesMs, aspect } = take;
   const bones = legs.map(({ hip, knee, ankle }) => [unit(minus(knee, hip)), unit(minus(ankle, knee))]);
   const folds = bones.map(([thigh, shin]) => cross(thigh, shin));
   const hingeAt = pathOf(timesMs, folds, DEPTH.hingeMs);
+  const reachBendsDeg = bendsByReach(take, legs);
   return bones.map(([thigh, shin], i) => {
     const cosine = clamp(dot(thigh, shin), -1, 1);
+    const readDeg = DEG_PER_RAD * Math.acos(cosine);
     const phantomSine = cosine * Math.sin(DEPTH.phantomBendDeg / DEG_PER_RAD);
     const sine = hingedSine(
       folds[i],
@@ -39,8 +43,8 @@ export function kneeAngles({ timesMs, aspect }: Take, legs: LegInSpace[], doubt:
       lineOfSight(legs[i].knee, aspect),
       phantomSine,
     );
-    // A knee folded to 90° or less is read well as it is.
-    const straightness = clamp(1.5 * cosine, 0, 1);
-    return 180 - DEG_PER_RAD * lerp(Math.acos(cosine), Math.atan2(sine, cosine), doubt * straightness);
+    const backedDeg = Math.max(DEG_PER_RAD * Math.atan2(sine, cosine), Math.min(readDeg, reachBendsDeg[i]));
+    const couldBeNoise = rateBetween(readDeg, DEPTH.phantomBendDeg, DEPTH.certainBendDeg) / 100;
+    return Math.max(DEPTH.tightestKneeDeg, 180 - lerp(readDeg, backedDeg, doubt * couldBeNoise));
   });
 }

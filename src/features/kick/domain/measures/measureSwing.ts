@@ -9,6 +9,7 @@ import { fitLegDepth } from './fitLegDepth';
 import { footSpeed } from './footSpeed';
 import { hipTurn } from './hipTurn';
 import { kneeAngles } from './kneeAngles';
+import { reaches } from './reaches';
 import { supportDrift } from './supportDrift';
 
 /** Its frame numbers index the take's poses. */
@@ -31,10 +32,10 @@ export function measureSwing(take: Take, swing: Swing): Measured {
   const doubt = doubtOf(take);
   const legs = fitLegDepth(take, doubt);
   const curve = { timesMs: take.timesMs, kneeDeg: kneeAngles(take, legs, doubt) };
-  const peak = findPeak(curve, swing.raised, doubt);
+  const peak = findPeak(curve, reaches(legs, swing.raised, take.height, doubt), swing.raised, doubt);
   const chamber = findMostBent(curve, swing.first, peak.frame - 1);
   const recoil = findRecoil(curve, chamber.deg, peak, swing.landed);
-  const { driftPct, ...slide } = supportDrift(take, { fromMs: swing.startMs, toMs: swing.lowerMs });
+  const { driftPct, ...slide } = supportDrift(take, { fromMs: swing.startMs, toMs: swing.lowerMs }, doubt);
   return {
     measures: {
       chamberDeg: tenth(chamber.deg),

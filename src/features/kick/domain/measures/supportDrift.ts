@@ -1,3 +1,5 @@
+import { clamp } from '@/shared/utils/numbers';
+
 import type { Period, Take } from '../body/pose.types';
 import { flatDistance } from '../body/vector';
 import type { SupportSlide } from '../kick.types';
@@ -12,18 +14,21 @@ import { MEASURE } from '../thresholds';
 export function supportDrift(
   { poses, timesMs, support, height }: Take,
   { fromMs, toMs }: Period,
+  doubt: number,
 ): SupportSlide & { driftPct: number } {
   const frameAt = (tMs: number) => leastBy(span(0, poses.length - 1), (i) => Math.abs(timesMs[i] - tMs));
   const frames = span(frameAt(fromMs), frameAt(toMs));
+  const reachMs = doubt * MEASURE.driftMs;
   const slides = [support.ankle, support.toe].map((point) => {
     // Only the period's own frames are smoothed, so that a step just before it cannot leak in.
     const path = pathOf(
       frames.map((i) => timesMs[i]),
       frames.map((i) => poses[i].points[point]),
-      MEASURE.driftMs,
+      reachMs,
     );
-    const start = path(fromMs);
-    const movedPct = (frame: number) => (100 * flatDistance(path(timesMs[frame]), start)) / height;
+    const placeAt = (tMs: number) => path(clamp(tMs, fromMs + reachMs / 2, toMs - reachMs / 2));
+    const start = placeAt(fromMs);
+    const movedPct = (frame: number) => (100 * flatDistance(placeAt(timesMs[frame]), start)) / height;
     const toFrame = leastBy(frames, (frame) => -movedPct(frame));
     return { point, fromFrame: frames[0], toFrame, driftPct: movedPct(toFrame) };
   });

@@ -1,6 +1,7 @@
 import { median } from '@/shared/utils/numbers';
 
 import { boneLengths } from '../body/boneLengths';
+import { inSpace } from '../body/perspective';
 import type { Take } from '../body/pose.types';
 import { flatDistance } from '../body/vector';
 import { REPAIR } from '../thresholds';
@@ -12,7 +13,8 @@ export function findWrongBones(take: Take, suspect: boolean[]): boolean[] {
   const [thigh, shin] = boneLengths(take).map((lengths, bone) => {
     const usual = median(lengths);
     return take.poses.map(({ points }, frame) => {
-      const stretch = flatDistance(points[joints[bone]], points[joints[bone + 1]]) / usual;
+      const [from, to] = joints.slice(bone, bone + 2).map((joint) => inSpace(points[joint], take.aspect));
+      const stretch = flatDistance(from, to) / usual;
       return suspect[frame]
         ? Math.max(stretch, usual / lengths[frame]) > REPAIR.suspectBoneRatio
         : stretch > REPAIR.boneRatio;
