@@ -4,6 +4,6 @@ try {
   require.resolve('tsx');
 } catch {
   console.error(`The build tools are not installed. In a checkout, run "npm ci" first.
-To install globally from git, pack it first: npm install --global "$(npm pack GIT_URL)"`);
+To install globally from git, pack it first: npm install --global "$(npm pack --silent GIT_URL)"`);
   process.exit(1);
 }

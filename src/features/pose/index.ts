@@ -5,4 +5,5 @@ export type { ModelName, Picture, Tracker } from './domain/tracker/tracker.types
 export { createTracker, firstStep, nextStep } from './domain/tracker/trackerSteps';
 export { WARP_CAPACITY_PX } from './domain/warp/packPixels';
 export { loadLiteRtModels, type RunModel } from './services/loadLiteRtModels';
+export { MAX_THREADS } from './services/maxThreads';
 export { trackPicture } from './services/trackPicture';

@@ -1,11 +1,24 @@
 import * as liteRt from '@litertjs/core';
 import { version } from '@litertjs/core/package.json';
 
+import { MAX_THREADS } from '@/features/pose';
+
+/** Each model gets threads of its own. A warp graph gains nothing from them, and they compete with the next model's. */
+const loadAndCompile: typeof liteRt.loadAndCompile = (url, options) =>
+  liteRt.loadAndCompile(
+    url,
+    String(url).includes('Warp.') ? { ...options, cpuOptions: { numThreads: 1 } } : options,
+  );
+
 /** Starts LiteRT.js in a worker, on several threads where the page's headers and the browser allow it. */
-export async function startLiteRt(): Promise<typeof liteRt> {
+export async function startLiteRt() {
   // An isolated page starts its workers from blobs, against which no relative URL resolves.
   const folder = `${location.origin}/litert/${version}/`;
   const threads = crossOriginIsolated && (await liteRt.supportsFeature('relaxedSimd'));
+  // LiteRT starts a worker, and gives each model a thread, for every core that it sees here.
+  Object.defineProperty(navigator, 'hardwareConcurrency', {
+    value: Math.min(MAX_THREADS, navigator.hardwareConcurrency),
+  });
   Object.assign(self, {
     Module: {
       locateFile: (file: string) => folder + file,
@@ -15,5 +28,5 @@ export async function startLiteRt(): Promise<typeof liteRt> {
     },
   });
   await liteRt.loadLiteRt(folder, { threads });
-  return liteRt;
+  return { loadAndCompile, Tensor: liteRt.Tensor };
 }
