@@ -7,7 +7,12 @@ import type { PlannedKick } from './planTraining';
 const ATTEMPTS = 10;
 
 /** A drawn kick with a trainee's faults, found and scored by the real analyzer. Support hardly improves. */
-export function drawAtSkill(kickType: KickType, { side, skill }: PlannedKick, random: Random): ScoredKick {
+export function drawAtSkill(
+  kickType: KickType,
+  { side, skill }: PlannedKick,
+  fps: number,
+  random: Random,
+): ScoredKick {
   const between = (beginner: number, expert: number, luck = 0.22) =>
     lerp(beginner, expert, clamp(skill + luck * random.noise(), -0.25, 1.1));
   const ideal = IDEAL_HIP_TURN_DEG[kickType];
@@ -17,6 +22,7 @@ export function drawAtSkill(kickType: KickType, { side, skill }: PlannedKick, ra
     const { frames, width, height } = drawKick({
       kickType,
       side,
+      fps,
       chamberDeg: between(86, 50),
       extensionDeg: between(152, 172),
       hipTurnDeg: kickType === 'front_snap' ? ideal.high + hipMissDeg : ideal.low - hipMissDeg,

@@ -11,6 +11,8 @@ import { planTraining, type PlannedKick } from './planTraining';
 /** Each type and leg has this many kicks drawn at each step of skill, which the whole history then shares. */
 const VARIANTS = 8;
 const SKILL_STEPS = 12;
+/** Older kicks come from a slower phone, which halves the time that the largest histories take to write. */
+const RECENT_IDS = 12_000;
 const KICK_INTERVAL_MS = 9000;
 
 /** The stored records of a history of `kickCount` kicks, a session at a time. */
@@ -21,11 +23,11 @@ export async function* seedRecords(kickCount: number, now: number): AsyncIterabl
   const nextId = () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`;
   const drawn = new Map<string, { kick: Kick; clip: string }>();
 
-  async function savedKick(kickType: KickType, { side, skill }: PlannedKick) {
+  async function savedKick(kickType: KickType, { side, skill }: PlannedKick, fps: number) {
     const step = Math.round(skill * SKILL_STEPS);
-    const key = [kickType, side, step, random.whole(1, VARIANTS)].join();
+    const key = [kickType, side, step, fps, random.whole(1, VARIANTS)].join();
     if (!drawn.has(key)) {
-      const kicks = [drawAtSkill(kickType, { side, skill: step / SKILL_STEPS }, random)];
+      const kicks = [drawAtSkill(kickType, { side, skill: step / SKILL_STEPS }, fps, random)];
       const { session, entries } = await recordSession({ kickType, kicks });
       const [, clip] = entries.find(([stored]) => stored.startsWith(keyOf(CLIP_FORMAT, '')))!;
       drawn.set(key, { kick: session.kicks[0], clip });
@@ -38,7 +40,7 @@ export async function* seedRecords(kickCount: number, now: number): AsyncIterabl
     const records: [string, string][] = [];
     const kicks: Kick[] = [];
     for (const plan of planned) {
-      const { kick, clip } = await savedKick(kickType, plan);
+      const { kick, clip } = await savedKick(kickType, plan, idCount < RECENT_IDS ? 30 : 15);
       const id = nextId();
       kicks.push({ ...kick, id, sessionId, recordedAt: startedAt + KICK_INTERVAL_MS * (kicks.length + 1) });
       records.push([keyOf(CLIP_FORMAT, `${sessionId}/${id}`), clip]);
