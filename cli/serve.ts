@@ -14,6 +14,8 @@ export async function serve(folder: string, port: number, { isolated = true } = 
   const files = sirv(folder, { single: true, etag: true, dev: true });
   const server = createServer((request, response) => {
     if (isolated) response.setHeaders(ISOLATION_HEADERS);
+    // The app asks for no ranges, and sirv throws on one that runs backwards.
+    delete request.headers.range;
     files(request, response);
   });
   await once(server.listen(port, '127.0.0.1'), 'listening');
