@@ -5,7 +5,7 @@ import { usePalette } from '@/theme';
 import { SceneFigure } from './SceneFigure';
 import { SceneText } from './SceneText';
 
-/** From the side: a phone on a stool, what its camera sees, and the distance to the kicker. */
+/** A phone on a stool, what its camera sees, and the distance to the kicker, who stands side-on to it. */
 export function PropScene() {
   const palette = usePalette();
   return (
@@ -26,7 +26,7 @@ export function PropScene() {
         stroke={palette.text}
         strokeWidth={2.5}
       />
-      <SceneFigure x={217} y={76} width={90} height={179} />
+      <SceneFigure x={217} y={76} width={90} height={179} facingDeg={90} />
       <SceneText y={282}>3 m</SceneText>
     </>
   );

@@ -20,12 +20,15 @@ interface SceneFigureProps extends Box, Point {
   kickType?: KickType;
   /** Draws the guide's green outline around it. */
   outlined?: boolean;
+  /** Turns it toward the viewer. */
+  facingDeg?: number;
 }
 
 /** The app's figure, facing left and fitted to a box of the scene. */
-export function SceneFigure({ kickType, outlined, x, y, ...box }: SceneFigureProps) {
+export function SceneFigure({ kickType, outlined, facingDeg = 0, x, y, ...box }: SceneFigureProps) {
   const palette = usePalette();
-  const pose = toBody(kickType ? drawPeak({ ...KICKER, kickType }) : drawStance(KICKER), 1, KICKER.side);
+  const kicker = { ...KICKER, facingDeg };
+  const pose = toBody(kickType ? drawPeak({ ...kicker, kickType }) : drawStance(kicker), 1, KICKER.side);
   const fit = fitBodies([pose], box);
   const body = placeBody(pose, { scale: fit.scale, x: fit.x + x, y: fit.y + y });
   const halo = { d: silhouettePath(body), strokeLinejoin: 'round' } as const;
