@@ -6,11 +6,14 @@ import { PROJECT_ROOT } from './projectRoot';
 /** One script that defines `app` as a module's exports, compiled as for a phone. React Native cannot be in it. */
 export async function bundleForPhone(entry: string): Promise<string> {
   const { outputFiles } = await build({
-    entryPoints: [entry],
+    // The code behind esbuild's own `globalName` needs block scopes, which Hermes leaves off.
+    stdin: {
+      contents: `import * as app from ${JSON.stringify(entry)}; globalThis.app = app;`,
+      resolveDir: PROJECT_ROOT,
+    },
     absWorkingDir: PROJECT_ROOT,
     bundle: true,
     write: false,
-    globalName: 'app',
     resolveExtensions: ['.native.ts', '.ts', '.js'],
     alias: { 'react-native-worklets': './e2e/phone/support/standInWorklets.ts' },
     plugins: [
