@@ -1,15 +1,13 @@
 import Play from 'lucide-react-native/icons/play';
 import { StyleSheet, View } from 'react-native';
 
-import type { Bests } from '@/features/journal';
+import { PeakPose, type Bests } from '@/features/journal';
 import { KICK_NAMES, KICK_TYPES, SHORT_KICK_NAMES } from '@/features/kick';
 import { Section } from '@/shared/ui/Section';
 import { Tappable } from '@/shared/ui/Tappable';
 import { Typography } from '@/shared/ui/Typography';
 import { openReplay } from '@/shared/utils/openReplay';
 import { RADIUS, SIZE, SPACE, TYPE, usePalette } from '@/theme';
-
-import { PeakPose } from './PeakPose';
 
 const POSE_SIZE = 44;
 

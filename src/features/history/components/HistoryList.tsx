@@ -23,7 +23,10 @@ const NO_ANCHORING = { disabled: true };
 /** Three rows each way. In the browser the default is twice that, and every filter change redraws them all. */
 const DRAW_DISTANCE_PX = 250;
 
-const STICKY = { useNativeDriver: Platform.OS !== 'web' };
+/** A browser moves the sticky week with a render for each scroll event, so there the list takes every second one. */
+const SCROLLING = Platform.select({
+  web: { scrollEventThrottle: 25, stickyHeaderConfig: { useNativeDriver: false } },
+});
 
 const keyOf = (item: HistoryItem) => item.key;
 const typeOf = (item: HistoryItem) => item.type;
@@ -58,7 +61,7 @@ export function HistoryList({ sessions }: { sessions: readonly Session[] }) {
         keyExtractor={keyOf}
         getItemType={typeOf}
         stickyHeaderIndices={weekIndices}
-        stickyHeaderConfig={STICKY}
+        {...SCROLLING}
         maintainVisibleContentPosition={NO_ANCHORING}
         initialScrollIndex={start?.index}
         initialScrollIndexParams={{ viewOffset: start?.offsetPx }}

@@ -2,14 +2,13 @@ import { weekOf, type Week } from '@/features/journal';
 
 import type { SessionPoint } from './history.types';
 
-/** Weeks and points keep the order given. */
+/** Takes and gives the newest first, so the calendar is asked once a week and not once a session. */
 export function groupByWeek(points: readonly SessionPoint[]): { week: Week; points: SessionPoint[] }[] {
-  const groups = new Map<string, { week: Week; points: SessionPoint[] }>();
+  const groups: { week: Week; points: SessionPoint[] }[] = [];
   for (const point of points) {
-    const week = weekOf(point.session);
-    const group = groups.get(week.key) ?? { week, points: [] };
-    group.points.push(point);
-    groups.set(week.key, group);
+    const group = groups[groups.length - 1];
+    if (group && point.session.startedAt >= group.week.startsAt) group.points.push(point);
+    else groups.push({ week: weekOf(point.session), points: [point] });
   }
-  return [...groups.values()];
+  return groups;
 }

@@ -1,7 +1,6 @@
 import type { Session } from '@/features/journal';
 import type { Side } from '@/features/pose';
 import { memoizeByObject } from '@/shared/utils/memoizeByObject';
-import { mean, standardDeviation } from '@/shared/utils/numbers';
 
 import type { Filters, SessionPoint, TrendMetric } from './history.types';
 import { kicksOfLeg } from './kicksOfLeg';
@@ -12,9 +11,17 @@ function pointOf(session: Session, side: Side | null, metric: TrendMetric): Sess
   const kicks = kicksOfLeg(session, side);
   const known = knownPoints(kicks);
   if (known[metric]) return known[metric];
-  const values = kicks.map((kick) => (metric === 'score' ? kick.score : kick.subscores[metric]));
-  const spread = { count: values.length, mean: mean(values), deviation: standardDeviation(values) };
-  return (known[metric] = { session, side, metric, ...spread });
+  // One pass and no arrays: opening History does this for every kick there is.
+  let total = 0;
+  let squares = 0;
+  for (let i = 0; i < kicks.length; i++) {
+    const value = metric === 'score' ? kicks[i].score : kicks[i].subscores[metric];
+    total += value;
+    squares += value * value;
+  }
+  const count = kicks.length;
+  const deviation = Math.sqrt(Math.max(0, count * squares - total * total)) / count;
+  return (known[metric] = { session, side, metric, count, mean: total / count, deviation });
 }
 
 /** A point for each session with kicks that pass the filters, in the order given. Each is worked out once. */

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { PeakPose } from '@/features/journal';
 import { Tappable } from '@/shared/ui/Tappable';
 import { Typography } from '@/shared/ui/Typography';
 import { formatTime } from '@/shared/utils/dates';
@@ -8,7 +9,6 @@ import { SIZE, SPACE, usePalette } from '@/theme';
 
 import type { KickItem } from '../../domain/history.types';
 import { Column } from '../Column';
-import { PeakPose } from '../PeakPose';
 import { CARD } from './cardStyles';
 
 const LEG_NAMES = { left: 'Left leg', right: 'Right leg' };

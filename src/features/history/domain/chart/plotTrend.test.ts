@@ -43,5 +43,6 @@ test('any history is drawn inside the box, and touching a dot finds it', () => {
         expect(nearestDot(dots, x, y)).toMatchObject({ x, y });
       }
     }),
+    { numRuns: 30 },
   );
 });

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { weekOf } from '@/features/journal';
 import { sum } from '@/shared/utils/numbers';
 
 import { anyFilters, anyHistory, at, EVERYTHING, sessionOf } from '../../testing/sessions';
@@ -60,6 +61,18 @@ test('every kick that passes the filters is listed once and counted once, and no
       expect(ofType(items, 'kick').map((item) => item.kick.id)).toEqual(expected.map((kick) => kick.id));
       expect(sum(ofType(items, 'week').map((item) => item.kickCount))).toBe(expected.length);
       expect(new Set(items.map((item) => item.key)).size).toBe(items.length);
+    }),
+  );
+});
+
+test('every session is listed under the week that the journal gives it', () => {
+  fc.assert(
+    fc.property(anyHistory, (sessions) => {
+      let week;
+      for (const item of historyItems(sessions, EVERYTHING, new Set())) {
+        if (item.type === 'week') week = item.week;
+        else expect(weekOf(item.session)).toEqual(week);
+      }
     }),
   );
 });

@@ -1,4 +1,5 @@
 import { bestOfSession, bestsOf, weekOf, type Bests, type Session, type Week } from '@/features/journal';
+import { memoizeByObject } from '@/shared/utils/memoizeByObject';
 
 import { groupByWeek } from '../groupByWeek';
 import type { Filters, HistoryItem, KickItem, SessionPoint } from '../history.types';
@@ -6,7 +7,7 @@ import { kicksOfLeg } from '../kicksOfLeg';
 import { poolSpreads } from '../poolSpreads';
 import { sessionPoints } from '../sessionPoints';
 
-const weekBefore = ({ startsAt }: Week) => weekOf({ startedAt: startsAt - 1 });
+const weekBefore = memoizeByObject(({ startsAt }: Week) => weekOf({ startedAt: startsAt - 1 }));
 
 function kickItems({ session, side, count }: SessionPoint, bests: Bests): KickItem[] {
   const sessionBest = session.kicks.length > 1 ? bestOfSession(session) : null;
