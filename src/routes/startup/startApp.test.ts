@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { renderHook } from '@testing-library/react-native';
+
+import { useStudents } from '@/features/coach/store/students.store';
+import { useDrills, useStoredDrills } from '@/features/drills';
+import { journal, unpackPose } from '@/features/journal';
+import { usePreferences, useProfile } from '@/features/settings';
+import { vault } from '@/infrastructure/storage/vault';
+
+import { startApp } from './startApp';
+import version1 from './testing/version1.json';
+
+const valueOf = async (hook) => (await renderHook(hook)).result.current;
+
+test('everything that version 1 stored opens, whole', async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  await AsyncStorage.multiSet(Object.entries(version1));
+  await startApp();
+  await jest.runOnlyPendingTimersAsync();
+
+  expect(vault.health.getState()).toEqual({ failure: null, unreadable: {} });
+  expect(await valueOf(useProfile)).toMatchObject({
+    displayName: 'Student 🥋',
+    style: 'muay_thai',
+    coachMode: true,
+  });
+  expect(await valueOf(usePreferences)).toMatchObject({ cameraFacing: 'back', speakCues: true });
+  expect(await valueOf(useDrills)).toMatchObject([{ name: 'Three good ones', completedCount: 1 }]);
+  expect(await valueOf(() => useStoredDrills('own'))).toMatchObject([
+    { name: 'Ten fronts', targetCount: 10 },
+  ]);
+  expect(await valueOf(useStudents)).toMatchObject([
+    { report: { name: 'Another student', bests: { side: 78 } } },
+  ]);
+
+  const [{ kicks, ...session }] = journal.sessions();
+  expect(session).toMatchObject({ kickType: 'roundhouse', startedAt: 1799222695781, endedAt: 1799222698515 });
+  expect(kicks).toMatchObject([{ score: 71, side: 'right', peakFrame: 18, measures: { snapMs: 294.3 } }]);
+  const { frames, kneeDeg } = await journal.readClip(kicks[0]);
+  expect(frames[0].points[0]).toEqual({ x: 0.666, y: 0.308, z: 0.004, v: 0.99 });
+  expect(kneeDeg[18]).toBe(160.2);
+  expect({ ...unpackPose(kicks[0].peakPose)[28], v: 0.99 }).toEqual(frames[18].points[28]);
+});
