@@ -73,7 +73,7 @@ export function correctionsOf({ kick, clip }: Footage, { bodies }: Track): Recor
       joint: pelvis,
       leg: null,
       arrow:
-        subscores.hipTurn < 100 ? [roundHips(-0.15, 0.05), roundHips(0, 0.22), roundHips(0.17, 0.07)] : null,
+        subscores.hipTurn < 100 ? [roundHips(-0.13, 0.07), roundHips(0, 0.22), roundHips(0.11, 0.12)] : null,
     },
     support: {
       frame: clip.slide.toFrame,

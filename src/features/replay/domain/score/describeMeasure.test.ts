@@ -1,7 +1,7 @@
 import { describeMeasure } from './describeMeasure';
 
 const measures = { chamberDeg: 77.6, extensionDeg: 164.2, hipTurnDeg: 41, driftPct: 3.04, snapMs: 276.4 };
-const kick = { kickType: 'roundhouse', measures, fullRecoil: true };
+const kick = { kickType: 'roundhouse', measures, subscores: { hipTurn: 99 }, fullRecoil: true };
 
 test.each([
   ['chamber', 'Knee folded to 78°', '45°'],
@@ -11,6 +11,11 @@ test.each([
   ['snap', 'Came back in 276 ms', '150 ms'],
 ])('%s gives its measure and its target', (metric, measured, target) => {
   expect(describeMeasure(kick, metric)).toEqual({ measured, target });
+});
+
+test('a near miss does not round to its target', () => {
+  const nearly = { ...kick, measures: { ...measures, hipTurnDeg: 90.4 } };
+  expect(describeMeasure(nearly, 'hipTurn').measured).toBe('Hips turned 90.4°');
 });
 
 test('a kick with no full recoil says so, with or without a time', () => {

@@ -12,10 +12,19 @@ function describeSnap({ measures: { snapMs }, fullRecoil }: ShownKick): string {
 export function describeMeasure(kick: ShownKick, metric: Metric): { measured: string; target: string } {
   const { chamberDeg, extensionDeg, hipTurnDeg, driftPct } = kick.measures;
   const { low, high } = IDEAL_HIP_TURN_DEG[kick.kickType];
+  // A near miss keeps its decimal, or it would read as the very target that it missed.
+  const degrees = (deg: number, ...targets: number[]) =>
+    `${kick.subscores[metric] < 100 && targets.includes(Math.round(deg)) ? deg.toFixed(1) : Math.round(deg)}°`;
   const [measured, target] = {
-    chamber: [`Knee folded to ${Math.round(chamberDeg)}°`, `${TARGETS.chamberDeg.best}°`],
-    extension: [`Knee opened to ${Math.round(extensionDeg)}°`, `${TARGETS.extensionDeg.best}°`],
-    hipTurn: [`Hips turned ${Math.round(hipTurnDeg)}°`, `${low}–${high}°`],
+    chamber: [
+      `Knee folded to ${degrees(chamberDeg, TARGETS.chamberDeg.best)}`,
+      `${TARGETS.chamberDeg.best}°`,
+    ],
+    extension: [
+      `Knee opened to ${degrees(extensionDeg, TARGETS.extensionDeg.best)}`,
+      `${TARGETS.extensionDeg.best}°`,
+    ],
+    hipTurn: [`Hips turned ${degrees(hipTurnDeg, low, high)}`, `${low}–${high}°`],
     support: [`Foot slid ${Number(driftPct.toFixed(1))}% of your height`, `${TARGETS.driftPct.best}%`],
     snap: [describeSnap(kick), `${TARGETS.snapMs.best} ms`],
   }[metric];
