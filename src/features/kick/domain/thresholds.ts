@@ -57,8 +57,8 @@ export const LOST = {
 export const LOW = {
   /** Walking swings the whole leg less than this. */
   minLegDeg: 35,
-  /** A kick opens the knee at least this far in the picture, and a knee lift does not. */
-  minKneeDeg: 140,
+  /** A kick opens the knee at least this far, and a knee lift does not. */
+  minKneeDeg: 135,
   /** A third of the shin: the foot is clearly off the floor. */
   minFootRise: 0.07,
   /** The support foot is under the hips, which rules out lunges and wide stances. */
@@ -80,7 +80,7 @@ export const REPAIR = {
   hipSwapCostDeg: 5,
   /** No foot goes somewhere and comes back within this. */
   glitchMs: 200,
-  /** A pivot lifts or moves the ankle this far only gradually, and the model's jitter is under half of it. */
+  /** The model's jitter on a planted foot is under half of this. */
   supportStray: 0.05,
   /** Higher than rising onto the toes. */
   offFloor: 0.08,
@@ -135,7 +135,7 @@ export const MEASURE = {
   /** The spans over which jitter is averaged. The hips are close together, so their line is the noisiest. */
   hipsMs: 130,
   aimMs: 150,
-  driftMs: 140,
+  driftMs: 120,
   /** A propped phone that shows a whole body tilts less than this. */
   maxTiltDeg: 25,
   /** A body leans this much by itself, and the model adds a lean of its own. */

@@ -28,12 +28,12 @@ export function createLowSwingCounter() {
       out = null;
       return toMs - fromMs >= LOW.minMs && toMs - fromMs <= LOW.maxMs ? count(fromMs) : [];
     },
-    /** Takes what a lift came to. One that opened only below the knee is counted, and any other starts the count again. */
+    /** Takes what a lift came to. One that opened only below the knee is counted, and a kick starts the count again. */
     review(events: KickEvent[]): KickEvent[] {
       out = null;
       const [event] = events;
       if (event?.type === 'discard' && event.discard.reason === 'low') return count(event.discard.tMs);
-      swingsMs = [];
+      if (event?.type === 'kick') swingsMs = [];
       return events;
     },
   };

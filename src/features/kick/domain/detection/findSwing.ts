@@ -12,9 +12,8 @@ export interface Swing {
   /** The poses in which the foot is raised: the peak is one of them. */
   raised: number[];
   landed: number;
-  /** When the ankle rose above the support knee, fell below it, and landed. */
+  /** When the ankle rose above the support knee, and when it landed. */
   startMs: number;
-  lowerMs: number;
   endMs: number;
 }
 
@@ -43,7 +42,6 @@ export function findSwing(take: Take): Swing | null {
     raised: span(up[0], lastUp).filter((i) => heights[i] > KNEE_HIGH),
     landed,
     startMs,
-    lowerMs: crossingMs(timesMs, heights, lastUp + 1, KNEE_HIGH),
     endMs: crossingMs(timesMs, heights, landed, MID_SHIN),
   };
 }

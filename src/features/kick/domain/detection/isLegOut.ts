@@ -10,13 +10,10 @@ export function isLegOut({ points, side, height, confident }: Sighting, aspect: 
   const [leg, support] = [JOINTS[side], JOINTS[OTHER_SIDE[side]]];
   const rise = inSpace(points[support.ankle], aspect).y - inSpace(points[leg.ankle], aspect).y;
   if (!confident || rise < LOW.minFootRise * height) return false;
-  const [hip, knee, ankle] = [leg.hip, leg.knee, leg.ankle].map((point) => ({
-    ...inSpace(points[point], aspect),
-    z: 0,
-  }));
+  const [hip, knee, ankle] = [leg.hip, leg.knee, leg.ankle].map((point) => inSpace(points[point], aspect));
   return (
     Math.abs(points[support.ankle].x - points[support.hip].x) < LOW.maxSupportOffset * height &&
-    angleDeg(minus(ankle, hip), DOWN) > LOW.minLegDeg &&
+    angleDeg({ ...minus(ankle, hip), z: 0 }, DOWN) > LOW.minLegDeg &&
     angleDeg(minus(hip, knee), minus(ankle, knee)) > LOW.minKneeDeg
   );
 }

@@ -35,7 +35,7 @@ export function measureSwing(take: Take, swing: Swing): Measured {
   const peak = findPeak(curve, reaches(legs, swing.raised, take.height, doubt), swing.raised, doubt);
   const chamber = findMostBent(curve, swing.first, peak.frame - 1);
   const recoil = findRecoil(curve, chamber.deg, peak, swing.landed);
-  const { driftPct, ...slide } = supportDrift(take, { fromMs: swing.startMs, toMs: swing.lowerMs }, doubt);
+  const { driftPct, ...slide } = supportDrift(take, { fromMs: swing.startMs, toMs: swing.endMs }, doubt);
   return {
     measures: {
       chamberDeg: tenth(chamber.deg),
