@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { KICK_TYPES } from '../kick.types';
 import { gradeKick } from './gradeKick';
