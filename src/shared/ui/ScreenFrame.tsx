@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { usePalette } from '@/theme';
 
@@ -8,9 +8,12 @@ import { usePalette } from '@/theme';
 export function ScreenFrame({ children }: { children: ReactNode }) {
   const palette = usePalette();
   return (
-    <SafeAreaView role="main" style={[styles.frame, { backgroundColor: palette.background }]}>
-      {children}
-    </SafeAreaView>
+    // Insets come from the nearest provider. The root's would add the home bar's again above Android's tab bar.
+    <SafeAreaProvider>
+      <SafeAreaView role="main" style={[styles.frame, { backgroundColor: palette.background }]}>
+        {children}
+      </SafeAreaView>
+    </SafeAreaProvider>
   );
 }
 

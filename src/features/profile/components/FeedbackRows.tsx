@@ -2,6 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 
+import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
 import { Dialog } from '@/shared/ui/Dialog';
 import { Row } from '@/shared/ui/Row';
@@ -28,7 +29,8 @@ const missingMessages = () => ({
 export function FeedbackRows() {
   const [missing, setMissing] = useState<'mail' | 'store'>();
   const sendFeedback = async () => setMissing((await openFeedbackMail()) ? undefined : 'mail');
-  const rate = async () => setMissing((await openStoreReview()) ? undefined : 'store');
+  const [storeAsked, setStoreAsked] = useState(false);
+  const rate = async () => ((await openStoreReview()) ? setStoreAsked(true) : setMissing('store'));
   return (
     <>
       <Row
@@ -38,6 +40,13 @@ export function FeedbackRows() {
         onPress={sendFeedback}
       />
       <Row leading={<Tile icon={Star} />} title="Rate" meta="Leave a review in the store" onPress={rate} />
+      {storeAsked && (
+        <Banner
+          tone="note"
+          message="No rating sheet?"
+          detail="The store shows one only now and then, and only for a copy that came from it. You can use Send Feedback instead."
+        />
+      )}
       {missing && (
         <Dialog {...missingMessages()[missing]} closeLabel="Close" onClose={() => setMissing(undefined)}>
           {missing === 'store' && <Button label="Send Feedback" onPress={sendFeedback} />}

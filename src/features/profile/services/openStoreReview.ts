@@ -1,6 +1,6 @@
 import { isAvailableAsync, requestReview } from 'expo-store-review';
 
-/** Resolves to false in a browser, and for a copy of the app that did not come from a store. */
+/** Resolves to whether there was a store to ask. The store may still show nothing, and never says so. */
 export async function openStoreReview(): Promise<boolean> {
   try {
     if (!(await isAvailableAsync())) return false;
