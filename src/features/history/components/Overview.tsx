@@ -27,7 +27,6 @@ export function Overview({ sessions, onPick, onShowList }: OverviewProps) {
   return (
     <Column style={styles.overview}>
       <View style={styles.top}>
-        {' '}
         <ScreenHeader
           eyebrow="Your progress"
           title="History"
