@@ -27,6 +27,7 @@ export async function recordSession({ kicks, startedAt = Date.now() - 3_600_000,
   kicks.forEach(open.record);
   open.end();
   await vault.flush();
+  await journal.sweep();
   return { session: journal.sessions()[0], entries: [...disk.values] };
 }
 

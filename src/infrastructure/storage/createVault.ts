@@ -12,6 +12,7 @@ import type { Change, StorageHealth, TextStore, UnreadableRecord } from './stora
 
 /** Holds a random id while there is any data, so that a tab can tell when another has erased it all. */
 const ACCOUNT_KEY = `${LAYOUT_PREFIX}account`;
+const LAST_CHARACTER = '\uffff';
 const ATTEMPTS = 2;
 /** Keeps each message from the native side to a few megabytes. */
 const READ_BATCH = 100;
@@ -75,9 +76,8 @@ export function createVault(store: TextStore, newId: () => string) {
       report(key, { label: entry.format.label, cause: next.cause });
       throw new Error('The stored record is unreadable.');
     }
-    await (next.value === undefined
-      ? store.remove([key])
-      : store.set(key, encodeRecord(entry.format, next.value)));
+    const nextText = next.value === undefined ? null : encodeRecord(entry.format, next.value);
+    if (nextText !== text) await (nextText === null ? store.remove([key]) : store.set(key, nextText));
     entry.changes.splice(0, applied);
     if (entry.changes.length === 0) unsaved.delete(key);
   }
@@ -116,7 +116,7 @@ export function createVault(store: TextStore, newId: () => string) {
     health,
     locked,
     flush,
-    keys: store.keys,
+    keys: (prefix: string) => store.keys(prefix, prefix + LAST_CHARACTER),
 
     /** Calls `receive` for each key with its record, unsaved changes included, or with why it is unreadable. */
     async read<T>(
@@ -150,7 +150,7 @@ export function createVault(store: TextStore, newId: () => string) {
 
     /** Reports what a later release has stored under a newer key layout. */
     async reportNewerLayouts() {
-      const newer = (await store.keys(APP_PREFIX)).find((key) => !key.startsWith(LAYOUT_PREFIX));
+      const [newer] = await store.keys(LAYOUT_PREFIX + LAST_CHARACTER, APP_PREFIX + LAST_CHARACTER);
       if (newer) report(newer, { label: 'some data', cause: 'newer' });
     },
 

@@ -4,7 +4,8 @@ export interface TextStore {
   get(keys: readonly string[]): Promise<(string | null)[]>;
   set(key: string, value: string): Promise<void>;
   remove(keys: readonly string[]): Promise<void>;
-  keys(prefix: string): Promise<string[]>;
+  /** The keys that sort between these two. */
+  keys(from: string, to: string): Promise<string[]>;
   clear(): Promise<void>;
   /** Runs tasks one at a time, across every browser tab. */
   exclusive<T>(task: () => Promise<T>): Promise<T>;

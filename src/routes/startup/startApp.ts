@@ -16,7 +16,7 @@ const FONT_FILES = {
   [FONT.heavy]: Inter_800ExtraBold,
 };
 
-/** Both list every stored key, so they wait until the first screen is up. */
+/** On a phone, housekeeping lists every stored key, so it waits until the first screen is up. */
 const HOUSEKEEPING_DELAY_MS = 3000;
 
 /** Loads what the first screen needs. It rejects when storage cannot be opened. */

@@ -76,3 +76,10 @@ export const CLIP_FORMAT: RecordFormat<PackedClip> = {
     v.check(({ frames, slide }) => slide.fromFrame in frames && slide.toFrame in frames),
   ),
 };
+
+/** Marks a session whose frames may not match its kicks, should the app have stopped in the middle of a change. */
+export const TOUCHED_FORMAT: RecordFormat<true> = {
+  name: 'touched',
+  label: 'a note of unfinished work',
+  schema: v.literal(true),
+};

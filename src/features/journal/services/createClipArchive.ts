@@ -3,27 +3,34 @@ import type { Vault } from '@/infrastructure/storage/createVault';
 import { keyOf } from '@/infrastructure/storage/recordFormat';
 
 import type { Kick } from '../domain/journal.types';
-import { CLIP_FORMAT, PAGE_FORMAT } from '../domain/journalFormats';
+import { CLIP_FORMAT, PAGE_FORMAT, TOUCHED_FORMAT } from '../domain/journalFormats';
 import { packClip, unpackClip } from '../domain/packClip';
 
-const CLIP_PREFIX = keyOf(CLIP_FORMAT, '');
-const clipKey = (kick: Kick) => `${CLIP_PREFIX}${kick.sessionId}/${kick.id}`;
-const sessionIdOf = (key: string) => key.slice(CLIP_PREFIX.length).split('/')[0];
+const clipKey = (kick: Kick) => keyOf(CLIP_FORMAT, `${kick.sessionId}/${kick.id}`);
+const TOUCHED_PREFIX = keyOf(TOUCHED_FORMAT, '');
 
 /** Each kick's frames, under their own key. They are never held in memory once they are stored. */
 export function createClipArchive(vault: Vault) {
-  /** Removes those of `keys` that no kick owns. A session with an unreadable page keeps all its frames. */
-  async function removeUnowned(sessionId: string, keys: readonly string[]) {
-    const unowned = new Set(keys);
+  /** Removes the frames that no kick owns. A session with an unreadable page keeps all its frames. */
+  async function tidy(sessionId: string) {
+    const unowned = new Set(await vault.keys(keyOf(CLIP_FORMAT, `${sessionId}/`)));
     await vault.read(PAGE_FORMAT, await vault.keys(keyOf(PAGE_FORMAT, `${sessionId}/`)), (_, page) => {
       if (page.cause) unowned.clear();
       else page.value?.kicks.forEach((kick) => unowned.delete(clipKey(kick)));
     });
     if (unowned.size) await vault.discard([...unowned]);
+    await vault.discard([TOUCHED_PREFIX + sessionId]);
   }
 
+  /** Call it before a change to the session's kicks, so that `sweep` need not list every kick's frames. */
+  const touch = (sessionId: string) =>
+    void vault.edit(TOUCHED_FORMAT, TOUCHED_PREFIX + sessionId, () => true as const);
+
   return {
+    touch,
+
     save(kick: Kick, clip: KickClip) {
+      touch(kick.sessionId);
       const packed = packClip(clip);
       void vault.edit(CLIP_FORMAT, clipKey(kick), () => packed);
     },
@@ -46,12 +53,9 @@ export function createClipArchive(vault: Vault) {
       vault.locked(() => vault.discard(kicks.map(clipKey))).catch(() => undefined),
 
     /** Removes the frames that a crash left without their kick. */
-    async sweep(knownKicks: () => readonly Kick[]) {
-      const suspects = new Set(await vault.keys(CLIP_PREFIX));
-      knownKicks().forEach((kick) => suspects.delete(clipKey(kick)));
-      for (const sessionId of new Set([...suspects].map(sessionIdOf))) {
-        const keys = [...suspects].filter((key) => sessionIdOf(key) === sessionId);
-        await vault.locked(() => removeUnowned(sessionId, keys));
+    async sweep() {
+      for (const key of await vault.keys(TOUCHED_PREFIX)) {
+        await vault.locked(() => tidy(key.slice(TOUCHED_PREFIX.length)));
       }
     },
   };

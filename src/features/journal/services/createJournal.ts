@@ -40,6 +40,7 @@ export function createJournal(vault: Vault, newId: () => string, now: () => numb
     const deletions = pagesOf(sessionId).map(async ([pageId, { kicks }]) => {
       const doomed = new Map(kicks.filter(isDoomed).map((kick) => [kick.id, kick]));
       if (doomed.size === 0) return;
+      clips.touch(sessionId);
       const stored = await editPage(pageId, (page) => {
         const kept = page.kicks.filter((kick) => !doomed.has(kick.id));
         return kept.length ? { ...page, kicks: kept } : undefined;
@@ -92,7 +93,7 @@ export function createJournal(vault: Vault, newId: () => string, now: () => numb
     sessions,
     startSession,
     readClip: clips.read,
-    sweep: () => clips.sweep(() => sessions().flatMap((session) => session.kicks)),
+    sweep: clips.sweep,
     deleteKick: (kick: Kick) => deleteKicks(kick.sessionId, ({ id }) => id === kick.id),
     deleteSession: (sessionId: string) => deleteKicks(sessionId, () => true),
 

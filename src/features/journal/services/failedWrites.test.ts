@@ -2,14 +2,17 @@ import { createDisk } from '@/infrastructure/storage/testing/createDisk';
 
 import { keysUnder, launch, PLAN, scoredKick, scoredKicks } from '../testing/launch';
 
-test.each([1, 2, 3])('write %i of a first save fails once, and the retry saves the kick', async (failing) => {
-  const disk = createDisk();
-  const app = await launch(disk);
-  disk.fails = (write) => write === failing;
-  const [kick] = await app.train([scoredKick()]);
-  expect(app.health().failure).toBeNull();
-  expect(await (await launch(disk)).journal.readClip(kick)).not.toBeNull();
-});
+test.each([1, 2, 3, 4])(
+  'write %i of a first save fails once, and the retry saves the kick',
+  async (failing) => {
+    const disk = createDisk();
+    const app = await launch(disk);
+    disk.fails = (write) => write === failing;
+    const [kick] = await app.train([scoredKick()]);
+    expect(app.health().failure).toBeNull();
+    expect(await (await launch(disk)).journal.readClip(kick)).not.toBeNull();
+  },
+);
 
 test('after one retry the kick stays in memory with an error, and is saved by the next write that works', async () => {
   const disk = createDisk();
@@ -19,7 +22,7 @@ test('after one retry the kick stays in memory with an error, and is saved by th
   disk.fails = () => true;
   const [held] = await app.train([scoredKick()]);
 
-  expect(disk.writes - before).toBe(4); // Its frames and its page, twice each.
+  expect(disk.writes - before).toBe(6); // Its session's mark, its frames and its page, twice each.
   expect(app.health().failure).toBe('failed');
   expect(app.kicks()).toContainEqual(held);
   expect((await app.journal.readClip(held)).frames).toHaveLength(4);

@@ -10,7 +10,7 @@ export const deviceStore: TextStore = {
   },
   set: (key, value) => AsyncStorage.setItem(key, value),
   remove: (keys) => AsyncStorage.multiRemove(keys),
-  keys: async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
+  keys: async (from, to) => (await AsyncStorage.getAllKeys()).filter((key) => key >= from && key <= to),
   clear: () => AsyncStorage.clear(),
   exclusive: createQueue(),
   // A phone runs one copy of the app, so there is nobody to tell.

@@ -15,11 +15,9 @@ export const deviceStore: TextStore = {
     return set(key, value, records);
   },
   remove: (keys) => delMany([...keys], records),
-  keys: (prefix) =>
+  keys: (from, to) =>
     records('readonly', (table) =>
-      promisifyRequest(
-        table.getAllKeys(IDBKeyRange.bound(prefix, `${prefix}\uffff`)) as IDBRequest<string[]>,
-      ),
+      promisifyRequest(table.getAllKeys(IDBKeyRange.bound(from, to)) as IDBRequest<string[]>),
     ),
   clear: () => clear(records),
   exclusive: async (task) => navigator.locks.request(NAME, task),

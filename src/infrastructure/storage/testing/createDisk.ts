@@ -40,7 +40,7 @@ export function createDisk({ capacity = Infinity, entries = [] as Iterable<[stri
             values.set(key, value);
           }),
         remove: (keys) => write(() => keys.forEach((key) => values.delete(key))),
-        keys: async (prefix) => [...values.keys()].filter((key) => key.startsWith(prefix)),
+        keys: async (from, to) => [...values.keys()].filter((key) => key >= from && key <= to),
         clear: () => write(() => values.clear()),
         exclusive,
         announce(keys) {
