@@ -54,9 +54,10 @@ test('a real kick on camera is scored, listed and kept, and no request leaves th
   expect([...origins]).toEqual([baseURL]);
 });
 
+// Each crop has a phone's shape, as when someone stands too near.
 for (const [part, crop] of [
-  ['feet', 'iw:300:0:0'],
-  ['legs', 'iw:220:0:0'],
+  ['feet', '226:300:220:0'],
+  ['legs', '166:220:250:0'],
 ]) {
   test(`a real body with its ${part} out of the picture is told to step back`, async () => {
     const still = test.info().outputPath('cut-off.mp4');
