@@ -32,7 +32,10 @@ test('ending a session closes the camera and ends the worker with its threads', 
 });
 
 const LOSSES = {
-  'is unplugged': () => self.tracks.at(-1).dispatchEvent(new Event('ended')),
+  'is unplugged': () => {
+    self.tracks.at(-1).stop();
+    self.tracks.at(-1).dispatchEvent(new Event('ended'));
+  },
   'is muted by the system': () =>
     Object.defineProperty(self.tracks.at(-1), 'muted', { value: true }).dispatchEvent(new Event('mute')),
   'falls silent': () => self.tracks.at(-1).stop(),
