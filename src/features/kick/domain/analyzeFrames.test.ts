@@ -161,6 +161,21 @@ describe('lost tracking', () => {
     });
   });
 
+  test('a foot drawn just inside the edge of the picture has left it', () => {
+    const room = 1 - kick.frames[kick.peak].points[ankle].x;
+    const pinned = editAll(kick, ({ x }) => ({ x: Math.min(0.98, x + room + 0.15) }));
+    expect(analyze(pinned)).toMatchObject({
+      kicks: [],
+      discarded: [{ reason: 'lost', footLeftPicture: true }],
+    });
+  });
+
+  test('a front kick away from the camera is refused when the body hides the leg', () => {
+    const away = record({ facingDeg: -90 });
+    const hidden = edit(away, -5, 5, (_, i) => [away.kicking.knee, ankle].includes(i) && { v: 0.2 });
+    expect([outcome(away), outcome(hidden)]).toEqual([['right'], ['headOn']]);
+  });
+
   test('a jump to a bystander loses the kick', () => {
     const bystander = kick.frames[0].points.map((point) => ({ ...point, x: point.x + 0.45 }));
     expect(outcome(edit(kick, 1, 9, (_, i) => bystander[i]))).toEqual(['lost']);

@@ -1,5 +1,6 @@
 import type { Take } from './body/pose.types';
 import { isHeadOn } from './detection/isHeadOn';
+import { isLegHidden } from './detection/isLegHidden';
 import { isLegOut } from './detection/isLegOut';
 import type { Sighting } from './detection/sight';
 import type { DiscardReason, KickType } from './kick.types';
@@ -23,6 +24,7 @@ export function refusalOf(
 
   // A leg that points at the camera can read as bent, but no knee lift takes the foot above the hips.
   const kicked = opened || inLift.some(({ foot, hips }) => foot.y < hips.y);
-  if (kicked && kickType !== 'front_snap' && isHeadOn(take, take.timesMs[peakFrame])) return 'headOn';
+  const needsSideView = kickType !== 'front_snap' || isLegHidden(take, peakFrame);
+  if (kicked && needsSideView && isHeadOn(take, take.timesMs[peakFrame])) return 'headOn';
   return opened ? null : 'bent';
 }

@@ -43,6 +43,8 @@ export const LOST = {
   /** The specification's two numbers. */
   minConfidence: 0.5,
   maxFrames: 5,
+  /** The model draws a foot that has left the picture just inside its side, so an ankle needs most of a foot's room. */
+  ankleRoom: 0.08,
   /** Six frames at 10 fps: a kicker unseen for this long is lost at any usable frame rate. */
   unseenMs: 600,
   /** A whole strike and recoil fit in a longer hole, so nothing true can be drawn across it. */

@@ -44,6 +44,6 @@ export function sight(pose: Pose, aspect: number): Sighting {
     foot,
     level: isUp ? 'up' : isDown ? 'down' : 'between',
     confident: mean(KEY_POINTS.map((point) => points[point].v)) >= LOST.minConfidence,
-    footInPicture: Math.abs(foot.x) <= aspect / 2 && Math.abs(foot.y) <= 0.5,
+    footInPicture: Math.abs(foot.x) <= aspect / 2 - LOST.ankleRoom * height && Math.abs(foot.y) <= 0.5,
   };
 }
