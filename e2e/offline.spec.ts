@@ -6,8 +6,9 @@ import { test as base, expect, type Page } from '@playwright/test';
 import { drawKick } from '@/features/kick';
 
 import { serve } from '../cli/serve';
+import { WEB_FOLDER } from '../cli/webFolder';
 import { writeServiceWorker } from '../scripts/web/writeServiceWorker';
-import { PHONE_VIEWPORT, WEB_BUILD } from './support/chromium';
+import { PHONE_VIEWPORT } from './support/chromium';
 import { CLIPS_FOLDER, hasClip, launchWithClip, NO_CLIPS } from './support/clipCamera';
 import { startPlainHost } from './support/plainHost';
 import { scriptPose } from './support/scriptedPose';
@@ -120,7 +121,7 @@ test('the real model scores a real kick offline, on one thread, from a plain hos
 });
 
 test('the model keeps its threads offline when the host sent the isolation headers', async ({ page }) => {
-  const server = await serve(WEB_BUILD, 0);
+  const server = await serve(WEB_FOLDER, 0);
   await visitOnce(page, `http://localhost:${server.address().port}`).finally(() =>
     server.close().closeAllConnections(),
   );

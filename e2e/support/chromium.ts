@@ -1,7 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import { join } from 'node:path';
-
-export const WEB_BUILD = join(__dirname, '../../dist/web');
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 

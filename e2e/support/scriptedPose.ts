@@ -6,6 +6,11 @@ import type { PoseFrame, PosePoint } from '@/features/pose';
 
 import { WORKER_FILE } from './workerFile';
 
+declare global {
+  /** In the scripted worker. */
+  var script: { clips: unknown[]; held?: unknown } | undefined;
+}
+
 interface Clip {
   width: number;
   height: number;

@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import { counted } from '@/shared/utils/wording';
 
 import { serve } from '../../cli/serve';
-import { WEB_BUILD } from '../../e2e/support/chromium';
+import { WEB_FOLDER } from '../../cli/webFolder';
 import { openThrowaway } from './openThrowaway';
 import { seedHistory } from './seedHistory';
 
@@ -23,7 +23,7 @@ async function main() {
   if (!/^\d+$/.test(digits) || kickCount > MAX_KICKS) throw new Error(USAGE);
 
   execSync('npm run -s build:web', { stdio: 'inherit' });
-  const server = (await serve(WEB_BUILD, 0)).unref();
+  const server = (await serve(WEB_FOLDER, 0)).unref();
   const url = `http://localhost:${(server.address() as AddressInfo).port}`;
   const browser = await openThrowaway(url, { headless: Boolean(values.screenshot), colorScheme: null });
   try {

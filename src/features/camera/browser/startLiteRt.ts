@@ -3,13 +3,6 @@ import { version } from '@litertjs/core/package.json';
 
 import { MAX_THREADS } from '@/features/pose';
 
-/** Each model gets threads of its own. A warp graph gains nothing from them, and they compete with the next model's. */
-const loadAndCompile: typeof liteRt.loadAndCompile = (url, options) =>
-  liteRt.loadAndCompile(
-    url,
-    String(url).includes('Warp.') ? { ...options, cpuOptions: { numThreads: 1 } } : options,
-  );
-
 /** Starts LiteRT.js in a worker, on several threads where the page's headers and the browser allow it. */
 export async function startLiteRt() {
   // An isolated page starts its workers from blobs, against which no relative URL resolves.
@@ -28,5 +21,5 @@ export async function startLiteRt() {
     },
   });
   await liteRt.loadLiteRt(folder, { threads });
-  return { loadAndCompile, Tensor: liteRt.Tensor };
+  return liteRt;
 }

@@ -13,7 +13,11 @@ export async function loadLiteRtModels(
   locate: (name: ModelName) => string | Uint8Array,
 ): Promise<RunModel> {
   const models = await Promise.all(
-    MODEL_NAMES.map((name) => loadAndCompile(locate(name), { accelerator: 'wasm' })),
+    MODEL_NAMES.map((name) => {
+      // Each model gets threads of its own. A warp graph gains nothing from them, and they compete with the next model's.
+      const cpuOptions = name.endsWith('Warp') ? { numThreads: 1 } : undefined;
+      return loadAndCompile(locate(name), { accelerator: 'wasm', cpuOptions });
+    }),
   );
 
   return async (name, buffers) => {

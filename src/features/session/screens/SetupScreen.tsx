@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDrills } from '@/features/drills';
 import { KICK_NAMES } from '@/features/kick';
-import { updatePreferences, usePreferences, type Preferences } from '@/features/settings';
+import { updatePreferences, usePreferences } from '@/features/settings';
 import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
 import { Choice } from '@/shared/ui/Choice';
@@ -30,7 +30,7 @@ const CAMERAS = [
 export function SetupScreen() {
   const params = useLocalSearchParams<{ kickType?: string; drillId?: string; ended?: string }>();
   const kickType = kickTypeOf(params.kickType);
-  const preferences = usePreferences() as Preferences;
+  const preferences = usePreferences();
   const drills = useDrills().filter((drill) => drill.kickType === kickType && drill.status === 'active');
   const [pickedId, setPickedId] = useState(params.drillId ?? null);
   const { start, isAsking } = useStart();

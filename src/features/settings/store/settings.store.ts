@@ -5,7 +5,12 @@ import { createShelf } from '@/infrastructure/storage/createShelf';
 import { keyOf, type RecordFormat } from '@/infrastructure/storage/recordFormat';
 import { vault } from '@/infrastructure/storage/vault';
 
-import { PREFERENCES_FORMAT, PROFILE_FORMAT } from '../domain/settingsFormats';
+import {
+  PREFERENCES_FORMAT,
+  PROFILE_FORMAT,
+  type Preferences,
+  type Profile,
+} from '../domain/settingsFormats';
 
 const ID = 'own';
 
@@ -22,7 +27,7 @@ function createSetting<T>(format: RecordFormat<T>, createDefaults: () => T) {
   };
 }
 
-const profile = createSetting(PROFILE_FORMAT, () => ({
+const profile = createSetting<Profile>(PROFILE_FORMAT, () => ({
   id: randomUUID(),
   displayName: null,
   style: null,
@@ -31,7 +36,7 @@ const profile = createSetting(PROFILE_FORMAT, () => ({
   createdAt: Date.now(),
 }));
 
-const preferences = createSetting(PREFERENCES_FORMAT, () => ({
+const preferences = createSetting<Preferences>(PREFERENCES_FORMAT, () => ({
   leadSide: 'left',
   cameraSide: 'left',
   cameraFacing: 'front',

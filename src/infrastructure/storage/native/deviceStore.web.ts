@@ -10,8 +10,8 @@ let persistence: Promise<boolean> | undefined;
 export const deviceStore: TextStore = {
   get: async (keys) => (await getMany<string | undefined>([...keys], records)).map((value) => value ?? null),
   set(key, value) {
-    // Without this a browser may evict the history when the disk runs low.
-    persistence ??= navigator.storage.persist();
+    // Without this a browser may evict the history when the disk runs low. Some WebKit builds cannot be asked.
+    persistence ??= navigator.storage?.persist();
     return set(key, value, records);
   },
   remove: (keys) => delMany([...keys], records),

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Change } from '@/shared/ui/Change';
 import { Typography } from '@/shared/ui/Typography';
 import { counted, signed } from '@/shared/utils/wording';
 import { SPACE, usePalette } from '@/theme';
@@ -7,7 +8,6 @@ import { SPACE, usePalette } from '@/theme';
 import type { WeekItem } from '../../domain/history.types';
 import { weekTitle } from '../../domain/list/weekTitle';
 import { useToday } from '../../hooks/useToday';
-import { Change } from '../Change';
 import { Column } from '../Column';
 
 export function WeekHeader({ item: { week, kickCount, average, change } }: { item: WeekItem }) {

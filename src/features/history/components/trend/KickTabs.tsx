@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { KICK_TYPES, SHORT_KICK_NAMES, type KickType } from '@/features/kick';
+import { Change } from '@/shared/ui/Change';
 import { Tappable } from '@/shared/ui/Tappable';
 import { Typography } from '@/shared/ui/Typography';
 import { RADIUS, SIZE, SPACE, usePalette } from '@/theme';
 
 import type { Trend } from '../../domain/history.types';
 import { describeTrend } from '../../domain/trend/describeTrend';
-import { Change } from '../Change';
 
 interface KickTabsProps {
   trends: Record<KickType, Trend | null>;

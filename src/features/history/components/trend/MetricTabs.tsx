@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Change } from '@/shared/ui/Change';
 import { Tappable } from '@/shared/ui/Tappable';
 import { Typography } from '@/shared/ui/Typography';
 import { RADIUS, SIZE, SPACE, TYPE, usePalette } from '@/theme';
@@ -7,7 +8,6 @@ import { RADIUS, SIZE, SPACE, TYPE, usePalette } from '@/theme';
 import type { Trend, TrendMetric } from '../../domain/history.types';
 import { describeTrend } from '../../domain/trend/describeTrend';
 import { TREND_METRIC_NAMES, TREND_METRICS } from '../../domain/trend/trendMetrics';
-import { Change } from '../Change';
 
 interface MetricTabsProps {
   trends: Record<TrendMetric, Trend | null>;

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { usePoseCamera } from '@/features/camera';
 import type { KickType } from '@/features/kick';
-import { usePreferences, type Preferences } from '@/features/settings';
+import { usePreferences } from '@/features/settings';
 import type { Box } from '@/shared/figure';
 
 import type { Framing } from '../../domain/guide/guide.types';
@@ -26,7 +26,7 @@ interface CameraStageProps {
 /** The preview and what is drawn on it. The camera runs, and the screen stays awake, while this is mounted. */
 export function CameraStage({ session, kickType, framing }: CameraStageProps) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const preferences = usePreferences() as Preferences;
+  const preferences = usePreferences();
   const { source, status, preview, mirrored } = usePoseCamera(preferences.cameraFacing);
   const [box, setBox] = useState<Box | null>(null);
   const aspect = useStore(session.store, (state) => state.aspect);

@@ -6,9 +6,8 @@ import { Row } from '@/shared/ui/Row';
 import { Section } from '@/shared/ui/Section';
 import { Typography } from '@/shared/ui/Typography';
 import { formatTime } from '@/shared/utils/dates';
+import { openReplay } from '@/shared/utils/openReplay';
 import { SIZE } from '@/theme';
-
-import { openKick } from './openKick';
 
 /** A usual session fits in one batch, and a very long one still opens at once. */
 const BATCH = 50;
@@ -24,7 +23,7 @@ export function KickList({ kicks, best }: { kicks: readonly Kick[]; best: Kick }
           <Row
             key={kick.id}
             aria-label={`Kick ${i + 1} · Score ${kick.score}${isBest ? ' · Session best' : ''} · ${kick.cue} · ${details}`}
-            onPress={() => openKick(kick)}
+            onPress={() => openReplay(kick)}
             leading={<PeakPose kick={kick} size={SIZE.tile} />}
             title={kick.cue}
             meta={`#${i + 1} · ${details}${isBest ? ' · Best' : ''}`}

@@ -5,10 +5,10 @@ import { METRIC_NAMES } from '@/features/kick';
 import { Row } from '@/shared/ui/Row';
 import { Section } from '@/shared/ui/Section';
 import { Typography } from '@/shared/ui/Typography';
+import { openReplay } from '@/shared/utils/openReplay';
 import { SIZE, SPACE, usePalette } from '@/theme';
 
 import { workOnNext } from '../../domain/summary/workOnNext';
-import { openKick } from './openKick';
 
 export function NextStepCard({ session }: { session: Session }) {
   const palette = usePalette();
@@ -19,7 +19,7 @@ export function NextStepCard({ session }: { session: Session }) {
     <Section title="Work on next">
       <Row
         selected
-        onPress={() => openKick(kick)}
+        onPress={() => openReplay(kick)}
         leading={<PeakPose kick={kick} size={SPACE.xxl} />}
         title={kick.cue}
         meta={metric ? `${METRIC_NAMES[metric]} was weakest${where}.` : 'Nothing to correct.'}
