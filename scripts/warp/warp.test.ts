@@ -16,6 +16,10 @@ describe.each(['rgba', 'full', 'paddedBgra', 'oversized'])('from a picture that 
     },
   );
 
+  test("the browser's sampler gives the landmark graph's crop", () => {
+    expect(results.samplerGap[layout]).toBeLessThan(0.1);
+  });
+
   test('the detector sees black beyond the edge, and the landmark model sees the edge repeated', () => {
     expect(results.detectorWarp[layout].blueOutside).toBe(0);
     expect(results.landmarksWarp[layout].blueOutside).toBe(30);

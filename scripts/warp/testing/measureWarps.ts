@@ -1,4 +1,5 @@
 // Prints how far each graph's crop of a known picture is from the truth. LiteRT.js cannot run inside Jest.
+import { createCropSampler } from '@/features/camera/browser/createCropSampler';
 import { cropToPicture } from '@/features/pose/domain/tracker/cropToPicture';
 import { createTracker } from '@/features/pose/domain/tracker/trackerSteps';
 import { warpInputs } from '@/features/pose/domain/warp/warpInputs';
@@ -28,10 +29,20 @@ function paint({ width, height, padding, channels }) {
   return { pixels, width, height, bytesPerRow, channels };
 }
 
+/** Turned, and partly outside the picture. */
+const cropOf = ({ width, height }) => ({ x: 0.6 * width, y: 0.7 * height, sizePx: 0.8 * height, turnRad: 0.6 });
+
+/** The largest difference, in levels, between the browser's sampler and the graph that it stands in for. */
+async function samplerGap(run, picture) {
+  const inputs = warpInputs(picture, cropOf(picture), 256, createTracker().warpPixels);
+  const [graph, sampled] = [await run('landmarksWarp', inputs), createCropSampler()(inputs)].map(([output]) => new Float32Array(output));
+  return graph.reduce((worst, value, i) => Math.max(worst, 255 * Math.abs(value - sampled[i])), 0);
+}
+
 async function measure(run, graph, picture) {
   const { side, black } = GRAPHS[graph];
   const { width, height } = picture;
-  const crop = { x: 0.6 * width, y: 0.7 * height, sizePx: 0.8 * height, turnRad: 0.6 };
+  const crop = cropOf(picture);
   const [output] = await run(graph, warpInputs(picture, crop, side, createTracker().warpPixels));
   const result = { worstError: 0, blueOutside: NaN };
   new Float32Array(output).forEach((value, i) => {
@@ -50,9 +61,10 @@ async function measure(run, graph, picture) {
 }
 
 void loadModels().then(async (run) => {
-  const results = { detectorWarp: {}, landmarksWarp: {} };
+  const results = { detectorWarp: {}, landmarksWarp: {}, samplerGap: {} };
   for (const [name, layout] of Object.entries(LAYOUTS)) {
     const picture = paint(layout);
+    results.samplerGap[name] = await samplerGap(run, { ...picture, channels: 'rgba' });
     for (const graph of Object.keys(GRAPHS)) results[graph][name] = await measure(run, graph, picture);
   }
   console.log(JSON.stringify(results));

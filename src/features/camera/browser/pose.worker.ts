@@ -1,6 +1,7 @@
-import { createTracker, loadLiteRtModels, trackPicture } from '@/features/pose';
+import { createTracker, loadLiteRtModels, trackPicture, type RunModel } from '@/features/pose';
 
 import { MODEL_ASSETS } from '../services/modelAssets';
+import { createCropSampler } from './createCropSampler';
 import { createPictureReader } from './createPictureReader';
 import { startLiteRt } from './startLiteRt';
 import type { Capture, WorkerMessage } from './worker.types';
@@ -9,7 +10,13 @@ const send = (message: WorkerMessage) => postMessage(message);
 const fail = (error: unknown) => send({ type: 'failed', cause: String(error) });
 
 async function start() {
-  const run = await loadLiteRtModels(await startLiteRt(), (name) => location.origin + MODEL_ASSETS[name]);
+  const runGraph = await loadLiteRtModels(
+    await startLiteRt(),
+    (name) => location.origin + MODEL_ASSETS[name],
+  );
+  const sampleCrop = createCropSampler();
+  const run: RunModel = async (name, inputs) =>
+    name === 'landmarksWarp' ? sampleCrop(inputs) : runGraph(name, inputs);
   const tracker = createTracker();
   const readPicture = createPictureReader();
 
