@@ -6,9 +6,9 @@ import { install, switchOnCoachMode } from './acceptance/steps';
 import { drillCode, importDrill, importReport, reportCode } from './support/codes';
 import { openTab, press } from './support/controls';
 import { drawKickScoring } from './support/drawKickScoring';
+import { expectAccessible } from './support/expectAccessible';
 import { kickRowsOf, sessionRowsOf } from './support/historyPage';
 import { endSession, pressStart } from './support/sessionFlow';
-import { expectAccessible } from './support/sessionTest';
 
 for (const colorScheme of ['light', 'dark']) {
   test(`axe finds no serious fault on any screen in ${colorScheme}`, async ({ page, context }) => {

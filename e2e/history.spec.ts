@@ -1,9 +1,10 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
 import { analyzeFrames, drawKick, gradeKick } from '@/features/kick';
 
 import { seedHistory } from '../scripts/seed/seedHistory';
+import { buttonOf } from './support/controls';
+import { expectAccessible } from './support/expectAccessible';
 import {
   chartOf,
   kickRowsOf,
@@ -62,7 +63,6 @@ async function open(page, sessions) {
   return saved;
 }
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 const tab = (page, name) => page.getByRole('tab', { name });
 const weeksOf = (page) => listOf(page).getByRole('heading', { level: 3 });
@@ -76,10 +76,10 @@ async function openSession(page, name) {
 test('an empty History leads to a session or to the sample breakdown', async ({ page }) => {
   await open(page, []);
   await expect(page.getByText('No kicks yet — start a session.')).toBeVisible();
-  await button(page, 'See a sample breakdown').click();
+  await buttonOf(page, 'See a sample breakdown').click();
   await expect(page).toHaveURL('/replay/sample');
-  await button(page, 'Back').click();
-  await button(page, 'Pick a kick').click();
+  await buttonOf(page, 'Back').click();
+  await buttonOf(page, 'Pick a kick').click();
   await expect(page).toHaveURL('/');
 });
 
@@ -107,7 +107,7 @@ test('weeks hold sessions, which open in place into their kicks', async ({ page 
 
 test('the filters narrow the list, and each has its own empty state', async ({ page }) => {
   await open(page, THREE_SESSIONS);
-  await button(page, 'Go to the sessions').click();
+  await buttonOf(page, 'Go to the sessions').click();
   await expect(page.getByRole('button', { name: /Sun 3 Jan/ })).toBeInViewport();
   await radio(page, 'Left leg').click();
   await expectNames(sessionRowsOf(page), [
@@ -121,11 +121,11 @@ test('the filters narrow the list, and each has its own empty state', async ({ p
   await radio(page, 'Both legs').click();
   await radio(page, 'Roundhouse').click();
   await expect(page.getByText('No roundhouse kicks yet')).toBeVisible();
-  await button(page, 'Show all kicks').click();
+  await buttonOf(page, 'Show all kicks').click();
   await expect(sessionRowsOf(page)).toHaveCount(3);
   await expect(chartOf(page)).toHaveAccessibleName('Chart: Side · Score, 2 sessions');
   await radio(page, 'Roundhouse').click();
-  await button(page, 'Start a session').click();
+  await buttonOf(page, 'Start a session').click();
   await expect(page).toHaveURL('/setup?kickType=roundhouse');
 });
 
@@ -187,13 +187,13 @@ test('sliding along the chart reads each session without leaving it', async ({ p
 
 test('a best opens its Replay, and deleting it there brings back the next best', async ({ page }) => {
   const [latest] = await open(page, THREE_SESSIONS);
-  await button(page, 'Replay your best side kick, 96').click();
+  await buttonOf(page, 'Replay your best side kick, 96').click();
   await expect(page).toHaveURL(`/replay/${latest.kicks[1].id}`);
-  await button(page, 'Delete kick').click();
-  await button(page, 'Delete').click();
+  await buttonOf(page, 'Delete kick').click();
+  await buttonOf(page, 'Delete').click();
   await page.waitForURL((url) => !url.pathname.endsWith(latest.kicks[1].id));
-  if (page.url().includes('/replay/')) await button(page, 'Back').click();
-  await expect(button(page, 'Replay your best side kick, 90')).toBeVisible();
+  if (page.url().includes('/replay/')) await buttonOf(page, 'Back').click();
+  await expect(buttonOf(page, 'Replay your best side kick, 90')).toBeVisible();
   await expect(page.getByText('5 kicks in 3 sessions')).toBeVisible();
 });
 
@@ -203,30 +203,30 @@ test('deleting a session asks first, counts the kicks that a filter hides, and u
   const [latest] = await open(page, THREE_SESSIONS);
   await radio(page, 'Right leg').click();
   await openSession(page, /Tue 5 Jan/);
-  await button(page, 'Delete session').click();
-  await button(page, 'Cancel').click();
+  await buttonOf(page, 'Delete session').click();
+  await buttonOf(page, 'Cancel').click();
   await expect(kickRowsOf(page)).toHaveCount(2);
 
-  await button(page, 'Delete session').click();
-  await button(page, 'Delete 3 kicks').click();
+  await buttonOf(page, 'Delete session').click();
+  await buttonOf(page, 'Delete 3 kicks').click();
   await expect(sessionRowsOf(page)).toHaveCount(2);
   await expect(weeksOf(page).filter({ hasText: 'This week' })).toHaveAccessibleName(/1 kick, average 82, −2/);
-  await expect(button(page, 'Replay your best side kick, 88')).toBeVisible();
+  await expect(buttonOf(page, 'Replay your best side kick, 88')).toBeVisible();
   await expect.poll(async () => [...(await readStorage(page)).keys()].join()).not.toContain(latest.id);
 });
 
 test('a session under the wrong kick type is rescored, and stays so', async ({ page }) => {
   await open(page, [session('2027-01-05T18:00', [kick(96, 'right', 'front_snap')], 'front_snap')]);
   await openSession(page, /Tue 5 Jan/);
-  await button(page, 'Change kick type').click();
-  await button(page, 'Side kick').click();
+  await buttonOf(page, 'Change kick type').click();
+  await buttonOf(page, 'Side kick').click();
   // Its 10° of hip turn is 70° short for a side kick, which costs all of that measure's 20 points.
   await expectNames(kickRowsOf(page), [
     expect.stringContaining('Score 76 · Personal best · Turn your hip over'),
   ]);
   await expect.poll(async () => [...(await readStorage(page)).values()].join()).not.toContain('front_snap');
   await page.reload();
-  await expect(button(page, 'Replay your best side kick, 76')).toBeVisible();
+  await expect(buttonOf(page, 'Replay your best side kick, 76')).toBeVisible();
 });
 
 test('a long history keeps its week in view, and its place, filter and open session on every return', async ({
@@ -248,10 +248,10 @@ test('a long history keeps its week in view, and its place, filter and open sess
   });
   const before = await inView();
 
-  await button(page, before.kick).click();
+  await buttonOf(page, before.kick).click();
   await expect(page.getByRole('slider')).toBeVisible();
   expect(await page.locator('[data-testid="history-list"] [aria-expanded]').count()).toBeLessThan(25);
-  await button(page, 'Back').click();
+  await buttonOf(page, 'Back').click();
   await expect.poll(inView).toEqual(before);
 
   await tab(page, 'Fighter').click();
@@ -259,17 +259,17 @@ test('a long history keeps its week in view, and its place, filter and open sess
   await expect.poll(inView).toEqual(before);
 
   // This mounts the screen afresh, as a phone does when a tab is shown or hidden.
-  const kickBox = await button(page, before.kick).boundingBox();
+  const kickBox = await buttonOf(page, before.kick).boundingBox();
   await tab(page, 'Home').click();
   await page.emulateMedia({ colorScheme: 'dark' });
   await expect(page.getByRole('heading', { name: 'Pick a kick' })).toHaveCSS('color', WHITE);
   await tab(page, 'History').click();
   await expect(page.getByRole('heading', { name: 'History' })).toHaveCSS('color', WHITE);
-  await expect.poll(() => button(page, before.kick).boundingBox()).toEqual(kickBox);
+  await expect.poll(() => buttonOf(page, before.kick).boundingBox()).toEqual(kickBox);
 
-  await button(page, 'Back to the chart').click();
+  await buttonOf(page, 'Back to the chart').click();
   await expect(chartOf(page)).toBeInViewport();
-  await expect(button(page, 'Back to the chart')).toBeHidden();
+  await expect(buttonOf(page, 'Back to the chart')).toBeHidden();
 });
 
 for (const colorScheme of ['light', 'dark']) {
@@ -277,7 +277,6 @@ for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme });
     await open(page, THREE_SESSIONS);
     await openSession(page, /Tue 5 Jan/);
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+    await expectAccessible(page);
   });
 }

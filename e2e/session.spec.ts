@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { drawStance } from '@/features/kick';
 
 import { buttonOf, press } from './support/controls';
+import { expectAccessible } from './support/expectAccessible';
 import { fakeSpeech, REMOTE_VOICE } from './support/fakeSpeech';
 import {
   counterOf,
@@ -13,7 +14,7 @@ import {
   startSession,
   summaryKicksOf,
 } from './support/sessionFlow';
-import { expectAccessible, frontKick, test, watchStreams } from './support/sessionTest';
+import { frontKick, test, watchStreams } from './support/sessionTest';
 import { seedApp } from './support/storage';
 import { storedText } from './support/storedText';
 import { setVisibility } from './support/visibility';

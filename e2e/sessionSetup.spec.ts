@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
 import { buttonOf, press } from './support/controls';
+import { expectAccessible } from './support/expectAccessible';
 import { counterOf, endSession, pressStart } from './support/sessionFlow';
-import { expectAccessible, test, watchStreams } from './support/sessionTest';
+import { test, watchStreams } from './support/sessionTest';
 import { readStorage } from './support/storage';
 import { storedText } from './support/storedText';
 import { setVisibility } from './support/visibility';

@@ -4,9 +4,10 @@ import { DRILL_FORMAT } from '@/features/drills/domain/drillFormat';
 import { encodeRecord, keyOf } from '@/infrastructure/storage/recordFormat';
 
 import { buttonOf, press } from './support/controls';
+import { expectAccessible } from './support/expectAccessible';
 import { fakeSpeech } from './support/fakeSpeech';
 import { endSession, pressStart, summaryKicksOf } from './support/sessionFlow';
-import { expectAccessible, frontKick, test } from './support/sessionTest';
+import { frontKick, test } from './support/sessionTest';
 import { seedApp, writeStorage } from './support/storage';
 
 const WEAK = frontKick({ chamberDeg: 110 });

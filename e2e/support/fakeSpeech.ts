@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 export const REMOTE_VOICE = { voiceURI: 'Remote', lang: 'en-GB', localService: false, default: true };
-export const LOCAL_VOICE = { voiceURI: 'Local', lang: 'en-US', localService: true, default: false };
+const LOCAL_VOICE = { voiceURI: 'Local', lang: 'en-US', localService: true, default: false };
 
 /** Gives the browser these voices. The result reads what it was told: "Local: 71. …" for a line, "stop" to cancel. */
 export async function fakeSpeech(page: Page, voices = [REMOTE_VOICE, LOCAL_VOICE]) {

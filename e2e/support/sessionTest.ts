@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 
 import { analyzeFrames, drawKick, type KickerOptions } from '@/features/kick';
@@ -38,10 +37,4 @@ export async function watchStreams(page: Page) {
     };
   }`);
   return () => page.evaluate<number>(`tracks.filter((track) => track.readyState === 'live').length`);
-}
-
-export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
 }

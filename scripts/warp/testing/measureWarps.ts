@@ -30,12 +30,19 @@ function paint({ width, height, padding, channels }) {
 }
 
 /** Turned, and partly outside the picture. */
-const cropOf = ({ width, height }) => ({ x: 0.6 * width, y: 0.7 * height, sizePx: 0.8 * height, turnRad: 0.6 });
+const cropOf = ({ width, height }) => ({
+  x: 0.6 * width,
+  y: 0.7 * height,
+  sizePx: 0.8 * height,
+  turnRad: 0.6,
+});
 
 /** The largest difference, in levels, between the browser's sampler and the graph that it stands in for. */
 async function samplerGap(run, picture) {
   const inputs = warpInputs(picture, cropOf(picture), 256, createTracker().warpPixels);
-  const [graph, sampled] = [await run('landmarksWarp', inputs), createCropSampler()(inputs)].map(([output]) => new Float32Array(output));
+  const [graph, sampled] = [await run('landmarksWarp', inputs), createCropSampler()(inputs)].map(
+    ([output]) => new Float32Array(output),
+  );
   return graph.reduce((worst, value, i) => Math.max(worst, 255 * Math.abs(value - sampled[i])), 0);
 }
 

@@ -1,5 +1,5 @@
 export { PeakPose } from './components/PeakPose';
-export { averagesOf, type Averages } from './domain/averagesOf';
+export { averagesOf } from './domain/averagesOf';
 export { bestOfSession, bestsOf, betterKick } from './domain/bestsOf';
 export { commonestFault } from './domain/commonestFault';
 export { findKick } from './domain/findKick';

@@ -1,4 +1,4 @@
-export { STYLES, type Preferences, type Profile, type Style } from './domain/settingsFormats';
+export { STYLES, type Preferences, type Style } from './domain/settingsFormats';
 export {
   loadSettings,
   updatePreferences,

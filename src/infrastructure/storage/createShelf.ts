@@ -4,8 +4,6 @@ import type { Vault } from './createVault';
 import { keyOf, type RecordFormat } from './recordFormat';
 import type { Change } from './storage.types';
 
-export type Shelf<T> = ReturnType<typeof createShelf<T>>;
-
 /** Every record of one format, held in memory by id, and kept in step with storage and with other tabs. */
 export function createShelf<T>(vault: Vault, format: RecordFormat<T>) {
   const store = createStore<{ records: ReadonlyMap<string, T> }>(() => ({ records: new Map() }));

@@ -9,7 +9,7 @@ const ROW_ALIGNMENT_BYTES = 64;
 const PADDING_BYTE = 0xff;
 
 /** Lays an RGBA picture out in memory as a phone's camera does. */
-export function phonePixels({ pixels, width, height }: Picture, os: PhoneOs, mirrored = false) {
+function phonePixels({ pixels, width, height }: Picture, os: PhoneOs, mirrored = false) {
   const bytesPerRow = Math.ceil((4 * width) / ROW_ALIGNMENT_BYTES) * ROW_ALIGNMENT_BYTES;
   // Android leaves the padding off the last row.
   const length = os === 'ios' ? bytesPerRow * height : bytesPerRow * (height - 1) + 4 * width;

@@ -1,7 +1,7 @@
 import { METRICS, type Grade, type Metric } from '@/features/kick';
 import { mean } from '@/shared/utils/numbers';
 
-export type Averages = Record<'score' | Metric, number>;
+type Averages = Record<'score' | Metric, number>;
 
 /** Unrounded, and NaN for no kicks. */
 export function averagesOf(kicks: readonly Grade[]): Averages {

@@ -1,6 +1,6 @@
 import { DEG_PER_RAD, dot, type Vector } from '../domain/body/vector';
 
-export const ORIGIN: Vector = { x: 0, y: 0, z: 0 };
+const ORIGIN: Vector = { x: 0, y: 0, z: 0 };
 export const UP: Vector = { x: 0, y: 1, z: 0 };
 
 export const sin = (deg: number) => Math.sin(deg / DEG_PER_RAD);

@@ -3,7 +3,8 @@ import { join } from 'node:path';
 
 import { expect, test } from '@playwright/test';
 
-import { CLIPS_FOLDER, hasClip, launchWithClip, NO_CLIPS } from './support/clipCamera';
+import { CLIPS_FOLDER, hasClip, launchWithClip, NO_CLIPS } from '../support/clipCamera';
+import { scrubberOf } from '../support/replayScreen';
 import {
   counterOf,
   endSession,
@@ -11,9 +12,11 @@ import {
   lastKickOf,
   startSession,
   summaryKicksOf,
-} from './support/sessionFlow';
-import { seedApp } from './support/storage';
-import { storedText } from './support/storedText';
+} from '../support/sessionFlow';
+import { seedApp } from '../support/storage';
+import { storedText } from '../support/storedText';
+import { expectOnlyNumbersStored } from './inspectStorage';
+import { countPulses } from './steps';
 
 const CLIP = 'front-dojang-side.mp4';
 const FILE = join(CLIPS_FOLDER, CLIP);
@@ -30,20 +33,22 @@ async function startOn(file: string) {
   const page = await browser.newPage();
   const origins = new Set<string>();
   page.context().on('request', (request) => origins.add(new URL(request.url()).origin));
+  const pulses = await countPulses(page);
   await seedApp(page);
   await page.goto('/');
   await startSession(page, 'front_snap');
-  return { page, origins };
+  return { page, origins, pulses };
 }
 
-test('a real kick on camera is scored, listed and kept, and no request leaves the app', async ({
+test('checks 4 and 12 with the real model: a kick on camera is scored, listed and kept, and no request leaves the app', async ({
   baseURL,
 }) => {
-  const { page, origins } = await startOn(FILE);
+  const { page, origins, pulses } = await startOn(FILE);
   await expect(page.getByRole('img', { name: 'Body outline, green' })).toBeVisible(LOOPS);
   await expect(counterOf(page, 1)).toBeVisible(LOOPS);
   const [, score, cue] = (await lastKickOf(page).innerText()).match(/^(\d+)\n+([A-Z].+)$/);
   expect(Number(score)).toBeLessThanOrEqual(100);
+  expect(await pulses()).toBe(1);
 
   await endSession(page);
   const listed = new RegExp(`^${cue}.*${score}$`);
@@ -52,6 +57,16 @@ test('a real kick on camera is scored, listed and kept, and no request leaves th
   await page.reload();
   await expect(summaryKicksOf(page)).toHaveText([listed]);
   expect([...origins]).toEqual([baseURL]);
+  await expectOnlyNumbersStored(page, 1);
+});
+
+test('check 10 with the real model: once it has loaded, a kick is scored and replayed with the network cut', async () => {
+  const { page } = await startOn(FILE);
+  await page.context().setOffline(true);
+  await expect(counterOf(page, 1)).toBeVisible(LOOPS);
+  await endSession(page);
+  await summaryKicksOf(page).click();
+  await expect(scrubberOf(page)).toBeVisible();
 });
 
 // Each crop has a phone's shape, as when someone stands too near.
@@ -59,7 +74,7 @@ for (const [part, crop] of [
   ['feet', '226:300:220:0'],
   ['legs', '166:220:250:0'],
 ]) {
-  test(`a real body with its ${part} out of the picture is told to step back`, async () => {
+  test(`check 3 with the real model: a body with its ${part} out of the picture is told to step back`, async () => {
     const still = test.info().outputPath('cut-off.mp4');
     execFileSync('ffmpeg', ['-v', 'error', '-i', FILE, '-vf', `crop=${crop}`, '-t', '0.2', still]);
     const { page } = await startOn(still);
