@@ -1,5 +1,5 @@
 export * from './domain/kick.types';
-export { KICK_NAMES, METRIC_NAMES, SHORT_KICK_NAMES } from './domain/kickNames';
+export { KICK_NAMES, KICK_TYPE_OPTIONS, METRIC_NAMES, SHORT_KICK_NAMES } from './domain/kickNames';
 export { gradeKick } from './domain/scoring/gradeKick';
 export { CLEAN_SUBSCORE, IDEAL_HIP_TURN_DEG, TARGETS, WEIGHT_PCT } from './domain/scoring/targets';
 export { weakestMetric } from './domain/scoring/weakestMetric';

@@ -1,15 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { DRILL_CODE, DRILL_RULES, type DrillPlan } from '@/features/drills';
-import { KICK_TYPES, SHORT_KICK_NAMES, type KickType } from '@/features/kick';
+import { KICK_TYPE_OPTIONS, type KickType } from '@/features/kick';
 import { createDraft } from '@/shared/hooks/createDraft';
 import { typedNumber } from '@/shared/rules/typedNumber';
 import { Button } from '@/shared/ui/Button';
 import { Choice } from '@/shared/ui/Choice';
 import { TextField } from '@/shared/ui/TextField';
 import { SPACE } from '@/theme';
-
-const KICK_OPTIONS = KICK_TYPES.map((value) => ({ value, label: SHORT_KICK_NAMES[value] }));
 
 const useDraft = createDraft({
   name: '',
@@ -47,7 +45,7 @@ export function DrillEditor({ onCreate }: { onCreate(plan: DrillPlan): void }) {
       <TextField label="Drill name" {...field('name')} />
       <Choice
         label="Kick type"
-        options={KICK_OPTIONS}
+        options={KICK_TYPE_OPTIONS}
         value={draft.kickType}
         onChange={(kickType) => edit({ kickType })}
       />

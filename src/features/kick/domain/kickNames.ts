@@ -1,4 +1,4 @@
-import type { KickType, Metric } from './kick.types';
+import { KICK_TYPES, type KickType, type Metric } from './kick.types';
 
 export const KICK_NAMES: Record<KickType, string> = {
   front_snap: 'Front snap kick',
@@ -12,6 +12,8 @@ export const SHORT_KICK_NAMES: Record<KickType, string> = {
   side: 'Side',
   roundhouse: 'Roundhouse',
 };
+
+export const KICK_TYPE_OPTIONS = KICK_TYPES.map((value) => ({ value, label: SHORT_KICK_NAMES[value] }));
 
 export const METRIC_NAMES: Record<Metric, string> = {
   chamber: 'Chamber',

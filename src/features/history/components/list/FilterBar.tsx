@@ -1,13 +1,10 @@
-import { KICK_TYPES, SHORT_KICK_NAMES } from '@/features/kick';
+import { KICK_TYPE_OPTIONS } from '@/features/kick';
 import { Choice } from '@/shared/ui/Choice';
 import { Section } from '@/shared/ui/Section';
 
 import { changeFilters, useHistoryStore } from '../../store/history.store';
 
-const KICK_OPTIONS = [
-  { value: null, label: 'All' },
-  ...KICK_TYPES.map((value) => ({ value, label: SHORT_KICK_NAMES[value] })),
-];
+const KICK_OPTIONS = [{ value: null, label: 'All' }, ...KICK_TYPE_OPTIONS];
 
 const LEG_OPTIONS = [
   { value: null, label: 'Both legs' },
