@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
 
 import sirv from 'sirv';
 
@@ -20,4 +21,8 @@ export async function serve(folder: string, port: number, { isolated = true } = 
   });
   await once(server.listen(port, '127.0.0.1'), 'listening');
   return server;
+}
+
+export function urlOf(server: Server): string {
+  return `http://localhost:${(server.address() as AddressInfo).port}`;
 }

@@ -1,8 +1,7 @@
 import { existsSync } from 'node:fs';
-import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 
-import { serve } from './serve';
+import { serve, urlOf } from './serve';
 import { UsageError } from './UsageError';
 import { WEB_FOLDER } from './webFolder';
 
@@ -17,5 +16,5 @@ export async function serveCommand(): Promise<void> {
   const server = await serve(WEB_FOLDER, Number(port)).catch((error: NodeJS.ErrnoException) => {
     throw error.code === 'EADDRINUSE' ? new Error(`Port ${port} is in use. Set PORT to another.`) : error;
   });
-  console.log(`Kick Feedback is at http://localhost:${(server.address() as AddressInfo).port}`);
+  console.log(`Kick Feedback is at ${urlOf(server)}`);
 }

@@ -15,6 +15,7 @@ import {
   showFilters,
 } from './support/historyPage';
 import { readStorage, seedApp } from './support/storage';
+import { storedText } from './support/storedText';
 
 test.use({ timezoneId: 'UTC' });
 
@@ -224,7 +225,7 @@ test('a session under the wrong kick type is rescored, and stays so', async ({ p
   await expectNames(kickRowsOf(page), [
     expect.stringContaining('Score 76 · Personal best · Turn your hip over'),
   ]);
-  await expect.poll(async () => [...(await readStorage(page)).values()].join()).not.toContain('front_snap');
+  await expect.poll(() => storedText(page)).not.toContain('front_snap');
   await page.reload();
   await expect(buttonOf(page, 'Replay your best side kick, 76')).toBeVisible();
 });

@@ -5,7 +5,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 
 import { drawKick } from '@/features/kick';
 
-import { serve } from '../cli/serve';
+import { serve, urlOf } from '../cli/serve';
 import { WEB_FOLDER } from '../cli/webFolder';
 import { writeServiceWorker } from '../scripts/web/writeServiceWorker';
 import { PHONE_VIEWPORT } from './support/chromium';
@@ -122,9 +122,7 @@ test('the real model scores a real kick offline, on one thread, from a plain hos
 
 test('the model keeps its threads offline when the host sent the isolation headers', async ({ page }) => {
   const server = await serve(WEB_FOLDER, 0);
-  await visitOnce(page, `http://localhost:${server.address().port}`).finally(() =>
-    server.close().closeAllConnections(),
-  );
+  await visitOnce(page, urlOf(server)).finally(() => server.close().closeAllConnections());
   await goOffline(page);
 
   await skipToSession(page);

@@ -1,10 +1,9 @@
 import { execSync } from 'node:child_process';
-import type { AddressInfo } from 'node:net';
 import { parseArgs } from 'node:util';
 
 import { counted } from '@/shared/utils/wording';
 
-import { serve } from '../../cli/serve';
+import { serve, urlOf } from '../../cli/serve';
 import { WEB_FOLDER } from '../../cli/webFolder';
 import { openThrowaway } from './openThrowaway';
 import { seedHistory } from './seedHistory';
@@ -24,7 +23,7 @@ async function main() {
 
   execSync('npm run -s build:web', { stdio: 'inherit' });
   const server = (await serve(WEB_FOLDER, 0)).unref();
-  const url = `http://localhost:${(server.address() as AddressInfo).port}`;
+  const url = urlOf(server);
   const browser = await openThrowaway(url, { headless: Boolean(values.screenshot), colorScheme: null });
   try {
     const [page] = browser.pages();
